@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { mayReferTo, primary, refersTo, required, unique } from '../columns.js';
+
+const SUBMITTED_BY = {
+  runs_submitted: [],
+  runs_submitted_by_user: ['userId'],
+  runs_submitted_by_template: ['templateId'],
+  runs_submitted_by_user_and_template: ['userId', 'templateId'],
+};
+
+export async function up({ schema }, text) {
+  await schema
+    .createTable('templates')
+    .addColumn('id', text, primary)
+    .addColumn('version', 'integer', required)
+    .addColumn('active', 'integer', required)
+    .addColumn('nameKey', text, required)
+    .execute();
+
+  await schema
+    .createTable('template_versions')
+    .addColumn('templateId', text, refersTo('templates.id'))
+    .addColumn('version', 'integer', required)
+    .addColumn('contentId', text, unique)
+    .addColumn('name', text, required)
+    .addColumn('questionCount', 'integer', required)
+    .addColumn('createdAt', text, required)
+    .addColumn('questions', text, required)
+    .addPrimaryKeyConstraint('template_versions_key', ['templateId', 'version'])
+    .execute();
+
+  await schema
+    .createTable('runs')
+    .addColumn('id', text, primary)
+    .addColumn('templateId', text, required)
+    .addColumn('templateVersion', 'integer', required)
+    .addColumn('indentId', text, mayReferTo('indents.id'))
+    .addColumn('userId', text, refersTo('users.id'))
+    .addColumn('status', text, required)
+    .addColumn('revision', 'integer', required)
+    .addColumn('reviewedAt', text)
+    .addColumn('submittedAt', text)
+    .addColumn('updatedAt', text, required)
+    .addColumn('answers', text, required)
+    .addForeignKeyConstraint('runs_version', ['templateId', 'templateVersion'], 'template_versions', [
+      'templateId',
+      'version',
+    ])
+    .addCheckConstraint('runs_status', sql`status in ('draft', 'submitted', 'discarded')`)
+    .addCheckConstraint('runs_reviewed', sql`status <> 'submitted' or "reviewedAt" is not null`)
+    .execute();
+
+  // No index holds `updatedAt`, so that saving a draft rewrites its row and nothing else.
+  const index = (name, columns) => schema.createIndex(name).on('runs').columns(columns);
+  await index('runs_drafts', ['userId']).where(sql.ref('status'), '=', 'draft').execute();
+  await index('runs_by_indent', ['indentId']).where('indentId', 'is not', null).execute();
+  for (const [name, columns] of Object.entries(SUBMITTED_BY)) {
+    await index(name, [...columns, 'submittedAt', 'id'])
+      .where(sql.ref('status'), '=', 'submitted')
+      .execute();
+  }
+}

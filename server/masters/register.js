@@ -1,0 +1,55 @@
+import { codeKey } from '../../rules/codes.js';
+import { duplicateOf } from '../../rules/problems.js';
+import { onePage, pageOf, readCursor } from '../database/paging.js';
+import { insertInto, prepared, updateById, whereEqual } from '../database/prepared.js';
+import { beginningWith, indexPhrase, leadingWordFirst, phrasesHaving } from '../search/tokens.js';
+
+const toRecord = (row) => row && { ...row, active: row.active === 1 };
+
+/**
+ * The queries of a table whose records have a unique code in `codeField`, can be deactivated, and are found
+ * by the words of `searchFields`: items, locations and users.
+ */
+export function register({ table, codeField, searchFields }) {
+  const select = prepared((db, values) => whereEqual(db.selectFrom(table).selectAll(), values));
+  const findBy = async (db, values) => toRecord((await select(db, values))[0]);
+
+  const storingWith =
+    (statement) =>
+    async ({ db }, record) => {
+      const key = codeKey(record[codeField]);
+      const holder = await findBy(db, { codeKey: key });
+      if (holder && holder.id !== record.id) throw duplicateOf(codeField);
+      const phrase = await indexPhrase(
+        db,
+        table,
+        searchFields.map((field) => record[field]),
+      );
+      await statement(db, { ...record, codeKey: key, phrase, active: Number(record.active) });
+      return findBy(db, { id: record.id });
+    };
+
+  function matching(db, [leading, ...others]) {
+    const all = db.selectFrom(table).selectAll();
+    if (!leading) return all;
+    const phrases = db
+      .selectFrom('phrase_tokens')
+      .select('phrase_tokens.phrase')
+      .where('kind', '=', table)
+      .where(beginningWith('phrase_tokens', leading));
+    return all.where('phrase', 'in', phrases).where(phrasesHaving(others, [`${table}.phrase`]));
+  }
+
+  return {
+    find: ({ db }, id) => findBy(db, { id }),
+    findByCode: ({ db }, code) => findBy(db, { codeKey: codeKey(code) }),
+    insert: storingWith(insertInto(table)),
+    update: storingWith(updateById(table)),
+
+    async list({ db }, { q = '', activeOnly, limit, cursor }) {
+      const found = whereEqual(matching(db, leadingWordFirst(q)), { active: activeOnly ? 1 : undefined });
+      const rows = await onePage(found, readCursor(cursor), { key: 'codeKey', id: 'id', limit }).execute();
+      return pageOf(rows, { limit, keyOf: (row) => row.codeKey, toRecord });
+    },
+  };
+}
