@@ -7,12 +7,24 @@ import { describeRoutes } from './http/openApi.js';
 import { boolean, object } from './http/shapes.js';
 import { secureTransport } from './http/transport.js';
 import { webApp } from './http/webApp.js';
+import { indentRoutes } from './indents/routes.js';
 import { masterRoutes } from './masters/routes.js';
+import { progressRoutes } from './progress/routes.js';
 import { runRoutes } from './runs/routes.js';
+import { searchRoutes } from './search/routes.js';
 import { templateRoutes } from './templates/routes.js';
 import { userRoutes } from './users/routes.js';
 
-const SUBJECTS = [authRoutes, userRoutes, masterRoutes, templateRoutes, runRoutes];
+const SUBJECTS = [
+  authRoutes,
+  userRoutes,
+  masterRoutes,
+  templateRoutes,
+  runRoutes,
+  indentRoutes,
+  searchRoutes,
+  progressRoutes,
+];
 
 async function checkHealth({ db }) {
   await db.selectFrom('epoch').select('id').execute();

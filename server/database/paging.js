@@ -23,7 +23,7 @@ export function onePage(query, { afterKey, afterId }, { key, id, limit, directio
   return ordered.where((eb) => eb(eb.refTuple(key, id), beyond, eb.tuple(afterKey, afterId)));
 }
 
-export function pageOf(rows, { limit, keyOf, toRecord }) {
+export function pageOf(rows, { limit, keyOf, toRecord = (row) => row }) {
   const last = rows.length > limit ? rows[limit - 1] : null;
   return {
     items: rows.slice(0, limit).map(toRecord),

@@ -1,17 +1,14 @@
 import { requireLinkableIndent } from '../../rules/indentMoves.js';
 import { Refusal } from '../../rules/refusals.js';
 import { requireKnownQuestions, requireOwnRun, requireReadableRun } from '../../rules/runMoves.js';
-import { questionsOf, findVersion } from '../templates/queries.js';
+import { findHeader } from '../indents/queries.js';
+import { findVersion, questionsOf } from '../templates/queries.js';
 import { findRun, insertRun, updateRun } from './queries.js';
 
 /** Checks that a run may be linked to this indent, and gives its number. */
-async function linkedNumber(db, indentId) {
+async function linkedNumber(context, indentId) {
   if (indentId === null) return null;
-  const indent = await db
-    .selectFrom('indents')
-    .select(['number', 'releasedAt'])
-    .where('id', '=', indentId)
-    .executeTakeFirst();
+  const indent = await findHeader(context, indentId);
   requireLinkableIndent(indent);
   return indent.number;
 }
@@ -35,7 +32,7 @@ export async function createRun(context, { id, templateId, templateVersion, inde
   if (!version)
     throw new Refusal('invalid', { field: 'templateId', message: 'There is no such checklist version' });
   requireKnownQuestions(version.questions, answers);
-  await linkedNumber(db, indentId);
+  await linkedNumber(context, indentId);
 
   const draft = { status: 'draft', revision: 1, userId: user.id, updatedAt: now };
   await insertRun(db, { id, templateId, templateVersion, indentId, answers, ...draft });
@@ -51,7 +48,7 @@ export async function moveRun(context, move, id, request) {
   if (!change) return run;
 
   const moved = { ...run, ...change };
-  if (moved.indentId !== run.indentId) moved.indentNumber = await linkedNumber(db, moved.indentId);
+  if (moved.indentId !== run.indentId) moved.indentNumber = await linkedNumber(context, moved.indentId);
   await updateRun(db, id, change);
   return moved;
 }
