@@ -1,0 +1,2 @@
+/** Phones get a new release by installing it. */
+export function watchForRelease() {}
