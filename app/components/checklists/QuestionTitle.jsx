@@ -1,0 +1,14 @@
+import Words from '../common/Words';
+
+export default function QuestionTitle({ question, number, style }) {
+  return (
+    <Words kind="strong" style={style}>
+      {`${number}. ${question.text}`}
+      {question.required && (
+        <Words kind="strong" tone="danger">
+          {'\u00a0*'}
+        </Words>
+      )}
+    </Words>
+  );
+}

@@ -1,0 +1,28 @@
+import { countNoAnswers } from '../../../rules/answers';
+import { dayAndTime } from '../../utils/moments';
+import { dotted } from '../../utils/wording';
+import Across, { FILL } from '../common/Across';
+import Panel from '../common/Panel';
+import StatusPill from '../common/StatusPill';
+import Words from '../common/Words';
+
+export default function SubmittedCard({ run, onOpen }) {
+  const noAnswers = `${countNoAnswers(run.answers)} answered No`;
+  const detail = dotted(
+    run.userDisplayName,
+    dayAndTime(run.submittedAt),
+    `version ${run.templateVersion}`,
+    run.indentNumber,
+  );
+  return (
+    <Panel onPress={onOpen}>
+      <Across>
+        <Words kind="strong" style={FILL}>
+          {run.templateName}
+        </Words>
+        <StatusPill text={noAnswers} />
+      </Across>
+      <Words kind="detail">{detail}</Words>
+    </Panel>
+  );
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { selectWork } from '../redux/workSlice';
+import { useDraftSummaries } from './useDraftSummaries';
+import { useWorkRefresh } from './useWorkRefresh';
+import { useWorkspace } from './useWorkspace';
+
+export function useDraftList() {
+  const navigation = useNavigation();
+  const { drafts } = useWorkspace();
+  return {
+    ...useWorkRefresh(),
+    summaries: useDraftSummaries(),
+    unreadable: useSelector((state) => selectWork(state).unreadableIds.length),
+    open: (id) => navigation.navigate('Fill', { id }),
+    discard: drafts.discard,
+  };
+}
