@@ -37,7 +37,7 @@ const ON_PHONES = [
   ...['requestAnimationFrame', 'cancelAnimationFrame', 'AbortController', 'URL'],
 ];
 const BROWSER_ONLY = Object.keys(globals.browser).filter((name) => !ON_PHONES.includes(name));
-const TESTS = ['**/__tests__/**', 'app/test-utils/**', 'app/*.config.js', 'app/plugins/**'];
+const TESTS = ['**/__tests__/**', 'contract/**', 'app/test-utils/**', 'app/*.config.js', 'app/plugins/**'];
 
 export default [
   { ignores: ['app/dist', 'app/android', 'app/ios', 'app/.expo', 'test-results', 'playwright-report'] },
