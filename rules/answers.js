@@ -1,5 +1,5 @@
 import { LIMITS, characterCount, isBlank } from './limits.js';
-import { formatNumber, parseNumber } from './numbers.js';
+import { formatNumber, readTypedNumber } from './numbers.js';
 
 /** Looks up by question id. An id may be "constructor", so inherited properties must not answer. */
 export const entryFor = (byQuestion, id) => (Object.hasOwn(byQuestion, id) ? byQuestion[id] : undefined);
@@ -26,7 +26,7 @@ export const countNoAnswers = (answers) => Object.values(answers).filter((value)
 export function answerFromInput(question, input) {
   if (input === '' || input === undefined) return undefined;
   if (question.type !== 'number' || typeof input !== 'string') return input;
-  const { value, problem } = parseNumber(input);
+  const { value, problem } = readTypedNumber(input);
   return problem ? input : value;
 }
 
@@ -45,7 +45,7 @@ const PROBLEM_BY_TYPE = {
     return characterCount(value) > LIMITS.text ? `Must be ${LIMITS.text} characters or fewer` : null;
   },
   number(question, value) {
-    if (typeof value !== 'number') return parseNumber(String(value)).problem ?? 'Enter the number again';
+    if (typeof value !== 'number') return readTypedNumber(String(value)).problem ?? 'Enter the number again';
     const within = value >= (question.min ?? -Infinity) && value <= (question.max ?? Infinity);
     return within ? null : `Must be ${rangeInWords(question)}`;
   },

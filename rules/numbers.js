@@ -21,7 +21,7 @@ function latinDigit(character) {
 }
 
 /** Reads a number as people type it. Gives `{value}`, `{problem}`, or `{}` for blank text. */
-export function parseNumber(text) {
+export function readTypedNumber(text) {
   const trimmed = text.trim().replace(/[\u0660-\uff19]/g, latinDigit);
   if (trimmed === '') return {};
 
@@ -44,7 +44,7 @@ export function parseNumber(text) {
   return { value: Number(`${sign}0${whole}.${fraction}0`) + 0 };
 }
 
-/** A number as text that `parseNumber` reads back, with a true minus sign. */
+/** A number as text that `readTypedNumber` reads back, with a true minus sign. */
 export function formatNumber(value) {
   const short = String(value);
   const plain = short.includes('e')
