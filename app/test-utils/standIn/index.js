@@ -4,7 +4,9 @@ import { CallFailure } from '../../services/api/failure';
 import { authHandlers } from './auth';
 import { indentHandlers } from './indents';
 import { masterHandlers } from './masters';
+import { progressHandlers } from './progress';
 import { runHandlers } from './runs';
+import { searchHandlers } from './search';
 import { emptyTables } from './tables';
 import { templateHandlers } from './templates';
 
@@ -15,6 +17,8 @@ const HANDLERS = {
   ...templateHandlers,
   ...runHandlers,
   ...indentHandlers,
+  ...searchHandlers,
+  ...progressHandlers,
 };
 
 export const PASSWORD = 'reach-truck-aisle-9';
