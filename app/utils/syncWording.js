@@ -1,4 +1,5 @@
 import { isPendingSync, needsAttention } from '../../rules/draftSync';
+import { isStuckLine } from '../../rules/lineSync';
 import { counted, dotted } from './wording';
 
 /** A line stays on the device only until the server has it, so every line counts. */
@@ -10,7 +11,7 @@ export function countUnsent(records) {
     discards: drafts.filter((draft) => draft.discarding).length,
     lines: lines.length,
     stuckDrafts: drafts.filter((draft) => !draft.discarding && needsAttention(draft)).length,
-    stuckLines: lines.filter((line) => line.refusal).length,
+    stuckLines: lines.filter(isStuckLine).length,
   };
 }
 

@@ -5,6 +5,9 @@ import { createDeviceWriter } from './deviceWriter';
 import { createDraftActions } from './draftActions';
 import { draftKind } from './draftKind';
 import { refreshDrafts } from './draftRefresh';
+import { createIndentCopies } from './indentCopies';
+import { createLineActions } from './lineActions';
+import { lineKind } from './lineKind';
 import { createLocalRecords } from './localRecords';
 import { keysFor } from './storedFormat';
 import { createSyncLoop, ignoreCallFailure } from './syncLoop';
@@ -40,9 +43,10 @@ export function createWorkspace({
   const writer = createDeviceWriter({ storage, makeRoom: reads.evict, onFailing });
   const records = createLocalRecords({ store, storage, writer, keys, isOpen });
   const shelf = createTemplateShelf({ store, storage, writer, keys, api, onRewritten: voidReviews });
+  const indents = createIndentCopies({ api, reads });
   const loop = createSyncLoop({
     records,
-    kinds: { draft: draftKind({ api, onEnded }) },
+    kinds: { draft: draftKind({ api, onEnded }), line: lineKind({ api, indents }) },
     canSend: () => open && !work().offline,
     onBusy: (busy) => set('sending', busy),
   });
@@ -101,6 +105,8 @@ export function createWorkspace({
     tryNow,
     sendAll: loop.sendAll,
     drafts: createDraftActions({ records, shelf, loop, newId, reconnect }),
+    lines: createLineActions({ records, loop, reconnect }),
+    indents,
     load: () => Promise.all([records.load(), shelf.load()]),
     close() {
       store.dispatch(workCleared());
