@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { expo } from './expo.js';
 import { ROOT, makeIfStale } from './freshness.js';
+import { precompress } from './precompress.js';
 
 const DIST = join(ROOT, 'app/dist');
 const BUILD = {
@@ -31,4 +32,5 @@ export const buildWebIfStale = () =>
     console.error('Building the web app.');
     expo('export', '--platform', 'web', '--output-dir', DIST);
     await writeServiceWorker();
+    await precompress(DIST);
   });
