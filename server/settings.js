@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
+import { fileURLToPath } from 'node:url';
 import { SetupError } from './setupError.js';
 
+const WEB_BUILD = fileURLToPath(new URL('../app/dist', import.meta.url));
 const HOURS_IN_A_YEAR = 8760;
 
 export const isLoopback = (host) => /^(localhost|::1|(::ffff:)?127(\.\d+){3})$/.test(host);
@@ -76,6 +78,6 @@ export function readSettings(env, { plainHttpApi = false } = {}) {
     `HOST=${host} would send passwords over plain HTTP. Set TLS_CERT and TLS_KEY, or TRUST_PROXY.`,
   );
 
-  const webDir = plainHttpApi ? null : join(import.meta.dirname, '../app/dist');
+  const webDir = plainHttpApi ? null : WEB_BUILD;
   return { ...readStorage(env), host, port, tls, proxies, sessionHours, timeZone: readTimeZone(env), webDir };
 }

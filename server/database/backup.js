@@ -30,7 +30,7 @@ export function backUp({ databaseUrl, databaseFile }, target) {
     closeSync(descriptor);
     renameSync(partial, target);
   } catch (error) {
-    rmSync(partial, { force: true });
+    if (existsSync(partial)) rmSync(partial);
     throw new SetupError(`Cannot write the backup: ${error.message}`);
   }
 }

@@ -5,7 +5,7 @@ import { Kysely, SqliteDialect, sql } from 'kysely';
 import { boundedCache } from '../boundedCache.js';
 import { groupCommit } from './groupCommit.js';
 
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY'];
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
 const KEPT_STATEMENTS = 300;
 
 /** Kysely prepares a statement anew for every query. */
