@@ -83,6 +83,9 @@ describe('with a web build', () => {
 
   test.each([
     [`gone-${HASH}.js`, 404],
+    [`${'long'.repeat(80)}.js`, 404],
+    ['index.html/below.js', 404],
+    ['100%25.js', 404],
     ['..%2fwarehouse.db', 400],
   ])('/app/%s is refused with %i, which is not cached', async (file, status) => {
     expect(await load(`/app/${file}`)).toMatchObject({ status, headers: { 'cache-control': 'no-store' } });
