@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { flipSign, formatNumber, readTypedNumber } from '../numbers.js';
 
 test.each([

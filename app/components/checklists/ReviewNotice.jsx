@@ -3,6 +3,8 @@ import Notice from '../common/Notice';
 
 // Rows after these are off a small screen, and so are their faults.
 const ROWS_IN_VIEW = 5;
+const SERVER_LOST_IT =
+  'The server had lost this draft, so this device is sending it again. Submit once more.';
 
 /** The one thing that the user most needs to know before Submit. */
 export default function ReviewNotice({ review, rows }) {
@@ -60,7 +62,8 @@ export default function ReviewNotice({ review, rows }) {
   }
   const failure = refusal ?? submit.failure;
   if (failure && !failure.unreachable) {
-    return <Notice tone="danger" title="Not submitted" text={failure.message} actions={[toFirstFault]} />;
+    const text = failure.code === 'not_found' ? SERVER_LOST_IT : failure.message;
+    return <Notice tone="danger" title="Not submitted" text={text} actions={[toFirstFault]} />;
   }
   return <Notice tone="good" title="Nothing is missing" text="Check your answers, then submit." />;
 }

@@ -75,14 +75,18 @@ export function createDraftActions({ records, shelf, loop, newId, reconnect }) {
     },
 
     /** Submits exactly `shown`. Gives the server's reply, or `{code: 'changed'}`; rejects if there is none. */
-    submit: (id, shown) =>
-      loop.inTurn(id, (exchange) => {
+    async submit(id, shown) {
+      const reply = await loop.inTurn(id, (exchange) => {
         const draft = records.get(id);
         const request = draft && submitRequest(draft, shown);
         if (request) return exchange(request);
         const unsent = draft && draft.review !== 'none' && isPendingSync(draft) && !needsAttention(draft);
         if (unsent) throw CallFailure.silence();
         return { code: 'changed' };
-      }),
+      });
+      // A refusal can show that the server lacks the draft, an answer or the review.
+      loop.sendNow(id);
+      return reply;
+    },
   };
 }

@@ -79,6 +79,7 @@ export function createWorkspace({
 
   async function refresh() {
     const profile = await api.getProfile();
+    if (!open) return;
     onProfile(profile);
     if (!may(profile, 'fillChecklists')) return;
     await Promise.all([shelf.refresh(), refreshDrafts({ api, userId, records, shelf, loop })]);
