@@ -33,6 +33,6 @@ export const nextLineRequest = (record) => record.request ?? (isStuckLine(record
 /** The record after a definite reply to its request; null once the server has all of it. */
 export function settleLine(record, { code, message }) {
   const answered = { ...record, request: null };
-  if (!holdsPick(record, record.request)) return answered;
+  if (!record.request || !holdsPick(record, record.request)) return answered;
   return code === 'ok' ? null : { ...answered, refusal: { code, message } };
 }

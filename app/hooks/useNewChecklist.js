@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectActiveTemplates } from '../redux/workSlice';
+import { selectActiveTemplates, selectDrafts } from '../redux/workSlice';
 import { useDraftSummaries } from './useDraftSummaries';
 import { useWorkRefresh } from './useWorkRefresh';
 import { useWorkspace } from './useWorkspace';
@@ -9,8 +9,10 @@ import { useWorkspace } from './useWorkspace';
 export function useNewChecklist() {
   const navigation = useNavigation();
   const { drafts } = useWorkspace();
+  const held = useSelector(selectDrafts);
   const summaries = useDraftSummaries();
   const [offer, setOffer] = useState(null);
+  const [indent, setIndent] = useState(null);
   const leaving = useRef(false);
 
   function openOnce(draftId) {
@@ -20,10 +22,13 @@ export function useNewChecklist() {
     navigation.replace('Fill', { id: draftId() });
   }
 
-  const start = (template) => openOnce(() => drafts.start(template));
+  const start = (template) => openOnce(() => drafts.start(template, indent));
 
   function choose(template) {
-    const draft = summaries.find(({ templateId }) => templateId === template.id);
+    const begun = held.find(
+      ({ templateId, indentId }) => templateId === template.id && (!indent || indentId === indent.id),
+    );
+    const draft = summaries.find(({ id }) => id === begun?.id);
     if (draft && !leaving.current) setOffer({ template, draft });
     else start(template);
   }
@@ -31,6 +36,8 @@ export function useNewChecklist() {
   return {
     ...useWorkRefresh(),
     templates: useSelector(selectActiveTemplates),
+    indent,
+    setIndent,
     choose,
     offer,
     resume: () => openOnce(() => offer.draft.id),

@@ -10,6 +10,7 @@ import ScreenFrame from '../components/common/ScreenFrame';
 import StaleNotice from '../components/common/StaleNotice';
 import TitleBar from '../components/common/TitleBar';
 import Words from '../components/common/Words';
+import IndentLink from '../components/picking/IndentLink';
 import { useNewChecklist } from '../hooks/useNewChecklist';
 import { usePalette } from '../hooks/usePalette';
 import { counted, dotted } from '../utils/wording';
@@ -59,11 +60,12 @@ export default function NewChecklistScreen() {
         data={picker.templates ?? []}
         renderItem={({ item }) => <TemplateChoice template={item} onPress={() => picker.choose(item)} />}
         above={
-          staleSince && (
-            <Spaced>
-              <StaleNotice since={staleSince} />
-            </Spaced>
-          )
+          <Spaced>
+            {staleSince && <StaleNotice since={staleSince} />}
+            {picker.templates?.length > 0 && (
+              <IndentLink indent={picker.indent} onChange={picker.setIndent} />
+            )}
+          </Spaced>
         }
         ListEmptyComponent={<NoTemplates picker={picker} />}
       />

@@ -14,7 +14,15 @@ const withoutTokens = ({ searchTokens, ...indent }) => indent;
 export function createIndentCopies({ api, reads }) {
   const readsUnderWay = new Set();
 
+  /** After a refusal. Many lines can be refused at once, so it joins any read that is under way. */
+  function doubt(id) {
+    for (const queryKey of [indentKey(id), ...SUMMARIES])
+      reads.client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }
+
   return {
+    doubt,
+
     /** A line saved while the read was under way is newer than the read's own. */
     async read(id) {
       const savedSince = new Map();
@@ -30,18 +38,17 @@ export function createIndentCopies({ api, reads }) {
       reads.put(queryKey, (indent = stored) => indent && withLines(indent, new Map([[line.id, line]])));
     },
 
-    /** Takes the server's reply to a change of the indent itself. */
-    async keep(indent) {
+    /** Makes a call that changes the indent itself, and brings every view of it up to date either way. */
+    async change(id, call) {
+      const indent = await call(id).catch((failure) => {
+        if (failure.definite) doubt(id);
+        throw failure;
+      });
       const queryKey = indentKey(indent.id);
       await reads.client.cancelQueries({ queryKey });
       reads.put(queryKey, withoutTokens(indent));
       reads.refresh(...SUMMARIES);
-    },
-
-    /** After a refusal. Many lines can be refused at once, so it joins any read that is under way. */
-    doubt(id) {
-      for (const queryKey of [indentKey(id), ...SUMMARIES])
-        reads.client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      return indent;
     },
   };
 }
