@@ -18,11 +18,19 @@ function checkedContent(fields) {
   return content;
 }
 
-export async function createTemplate(context, { active = true, ...fields }) {
-  const template = { id: randomUUID(), version: 1, active, ...checkedContent(fields) };
+export async function createTemplate(context, { clientId = randomUUID(), active = true, ...fields }) {
+  const template = { id: clientId, version: 1, active, ...checkedContent(fields) };
   await insertTemplate(context.db, toRow(template));
   await insertVersion(context, template);
   return template;
+}
+
+/** Gives `{template, created}`. A repeat under one `clientId` makes no second template. */
+export async function createTemplateOnce(context, fields) {
+  const template = fields.clientId && (await findTemplate(context, fields.clientId));
+  if (!template) return { template: await createTemplate(context, fields), created: true };
+  if (!sameContent(fields, template)) throw new Refusal('stale', { template });
+  return { template, created: false };
 }
 
 export async function changeTemplate(context, id, fields) {

@@ -18,7 +18,7 @@ import {
   string,
   text,
 } from '../http/shapes.js';
-import { changeTemplate, createTemplate } from './actions.js';
+import { changeTemplate, createTemplateOnce } from './actions.js';
 import { findVersion, listTemplates } from './queries.js';
 
 const bound = nullable({ type: 'number' });
@@ -58,13 +58,18 @@ export async function templateRoutes(app) {
 
   app.post(
     '/templates',
-    route('administer', 'Add a template, as version 1', {
-      body: object(CONTENT, { active: boolean }),
-      response: { 201: TEMPLATE },
-    }),
-    (request, reply) => {
-      reply.code(201);
-      return request.write(createTemplate, request.body);
+    route(
+      'administer',
+      'Add a template, as version 1. A `clientId` becomes its id, and makes a repeat safe.',
+      {
+        body: object(CONTENT, { active: boolean, clientId: { type: 'string', format: 'uuid' } }),
+        response: { 200: TEMPLATE, 201: TEMPLATE },
+      },
+    ),
+    async (request, reply) => {
+      const { template, created } = await request.write(createTemplateOnce, request.body);
+      reply.code(created ? 201 : 200);
+      return template;
     },
   );
 

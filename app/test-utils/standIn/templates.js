@@ -12,9 +12,10 @@ function addVersion(tables, { id, version, active }, content) {
   tables.templates[id] = { id, version: version + 1, active, ...tidy };
 }
 
-function createTemplate({ tables, newId }, { active = true, ...content }) {
-  const id = newId();
-  addVersion(tables, { id, version: 0, active }, content);
+function createTemplate({ tables, newId }, { clientId: id = newId(), active = true, ...content }) {
+  const template = tables.templates[id];
+  if (!template) addVersion(tables, { id, version: 0, active }, content);
+  else if (!sameContent(template, content)) throw new Refusal('stale', { template });
   return tables.templates[id];
 }
 
