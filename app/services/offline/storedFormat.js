@@ -10,6 +10,7 @@ export function keysFor({ serverUrl, userId }) {
   return {
     everyonesWork: `work/${server}/`,
     work: `work/${server}/${userId}/`,
+    edits: `edits/${server}/${userId}/`,
     versions: `versions/${server}/`,
     activeTemplates: `templates/${server}`,
     cache: `${CACHE_ROOT}${server}/${userId}/`,

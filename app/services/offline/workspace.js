@@ -8,6 +8,7 @@ import { refreshDrafts } from './draftRefresh';
 import { createIndentCopies } from './indentCopies';
 import { createLineActions } from './lineActions';
 import { lineKind } from './lineKind';
+import { createKeptEdits } from './keptEdits';
 import { createLocalRecords } from './localRecords';
 import { keysFor } from './storedFormat';
 import { createSyncLoop, ignoreCallFailure } from './syncLoop';
@@ -108,6 +109,8 @@ export function createWorkspace({
     drafts: createDraftActions({ records, shelf, loop, newId, reconnect }),
     lines: createLineActions({ records, loop, reconnect }),
     indents,
+    keptEdits: createKeptEdits({ storage, writer, keys }),
+    newId,
     load: () => Promise.all([records.load(), shelf.load()]),
     close() {
       store.dispatch(workCleared());
