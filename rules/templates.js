@@ -1,8 +1,9 @@
 import { LIMITS, isBlank, textProblem } from './limits.js';
+import { problemsIn } from './problems.js';
 
 export const QUESTION_ID = /^[A-Za-z0-9][A-Za-z0-9_-]{0,63}$/;
 
-function tidyQuestion({ id, text, type, required = false, options = [], min = null, max = null }) {
+export function tidyQuestion({ id, text, type, required = false, options = [], min = null, max = null }) {
   const isNumber = type === 'number';
   const trimmedOptions = options.map((option) => option.trim()).filter((option) => !isBlank(option));
   return {
@@ -34,25 +35,28 @@ function countProblem({ length }) {
   return length > LIMITS.questions ? `Use ${LIMITS.questions} questions or fewer` : null;
 }
 
+/** What is wrong with a tidy question, as a message or null for each field. */
+export const questionProblems = (question) => ({
+  text: textProblem(question.text),
+  options: optionsProblem(question),
+  max: (question.min ?? -Infinity) > (question.max ?? Infinity) ? 'Max is below min' : null,
+});
+
+/** Likewise for what stands outside the questions. */
+export const outlineProblems = ({ name, questions }) => ({
+  name: textProblem(name),
+  questions: countProblem(questions),
+});
+
 /** What is wrong with tidy content, as `{field, message}`, with the `index` of the question if it is in one. */
-export function templateProblems({ name, questions }) {
+export function templateProblems(template) {
   const seen = new Set();
-  const inQuestions = questions.flatMap((question, index) => {
-    const { id, text, min, max } = question;
-    const repeated = seen.has(id);
-    seen.add(id);
-    return [
-      { index, field: 'id', message: repeated ? 'Another question has the same id' : null },
-      { index, field: 'text', message: textProblem(text) },
-      { index, field: 'options', message: optionsProblem(question) },
-      { index, field: 'max', message: (min ?? -Infinity) > (max ?? Infinity) ? 'Max is below min' : null },
-    ];
+  const inQuestions = template.questions.flatMap((question, index) => {
+    const id = seen.has(question.id) ? 'Another question has the same id' : null;
+    seen.add(question.id);
+    return problemsIn({ id, ...questionProblems(question) }, { index });
   });
-  return [
-    { field: 'name', message: textProblem(name) },
-    { field: 'questions', message: countProblem(questions) },
-    ...inQuestions,
-  ].filter((problem) => problem.message);
+  return [...problemsIn(outlineProblems(template)), ...inQuestions];
 }
 
 const contentText = (template) => JSON.stringify(tidyTemplate(template));

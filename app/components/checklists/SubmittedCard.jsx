@@ -7,7 +7,7 @@ import StatusPill from '../common/StatusPill';
 import Words from '../common/Words';
 
 export default function SubmittedCard({ run, onOpen }) {
-  const noAnswers = `${countNoAnswers(run.answers)} answered No`;
+  const noes = countNoAnswers(run.answers);
   const detail = dotted(
     run.userDisplayName,
     dayAndTime(run.submittedAt),
@@ -20,7 +20,7 @@ export default function SubmittedCard({ run, onOpen }) {
         <Words kind="strong" style={FILL}>
           {run.templateName}
         </Words>
-        <StatusPill text={noAnswers} />
+        <StatusPill tone={noes > 0 ? 'accent' : 'neutral'} text={`${noes} answered No`} />
       </Across>
       <Words kind="detail">{detail}</Words>
     </Panel>

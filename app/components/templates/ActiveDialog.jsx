@@ -1,0 +1,25 @@
+import { useActiveSwitch } from '../../hooks/useTemplateList';
+import ConfirmDialog from '../common/ConfirmDialog';
+import Notice from '../common/Notice';
+
+const DEACTIVATE = {
+  label: 'Deactivate',
+  look: 'danger',
+  text: 'It leaves New checklist. Open drafts can still be submitted, and its records stay.',
+};
+const ACTIVATE = { label: 'Activate', text: 'It appears in New checklist for every picker and supervisor.' };
+
+export default function ActiveDialog({ template, onDone }) {
+  const { busy, failure, run } = useActiveSwitch(template, onDone);
+  const { text, ...button } = template.active ? DEACTIVATE : ACTIVATE;
+  return (
+    <ConfirmDialog
+      title={`${button.label} ${template.name}?`}
+      text={text}
+      actions={[{ ...button, busy, onPress: run }]}
+      onDismiss={() => !busy && onDone()}
+    >
+      {failure && <Notice tone="danger" title={failure.message} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { LIMITS } from '../../rules/limits';
+import { outlineProblems } from '../../rules/templates';
+import { selectUnsaved } from '../redux/templateFormSlice';
+import { announce } from '../utils/announce';
+import { findQuestions, isFaulty } from '../utils/templateForm';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useFormActions, useFormPart } from './useTemplateForm';
+import { useWorkspace } from './useWorkspace';
+
+const selectOutline = (form) => ({
+  id: form.id,
+  version: form.base?.version,
+  count: form.questions.length,
+  unsaved: selectUnsaved(form) !== null,
+  countProblem: form.checked ? outlineProblems(form).questions : null,
+  faults: form.checked ? form.questions.filter(isFaulty).length : 0,
+  opened: form.opened,
+  removed: form.removed,
+  confirming: form.confirming,
+  news: form.news,
+});
+
+/** Holds nothing that is typed into the template, so that a keystroke never draws the form again. */
+export function useTemplateEditor() {
+  const navigation = useNavigation();
+  const { keptEdits } = useWorkspace();
+  const actions = useFormActions();
+  const outline = useFormPart(selectOutline);
+  const guard = useLeaveGuard(outline.unsaved);
+
+  // The search and the preview both give way as soon as anything leads to a question.
+  const [aside, setAside] = useState({});
+  const { sought, previewing } = aside.from === outline.opened ? aside : {};
+  const stepAside = (view) => setAside({ ...view, from: outline.opened });
+
+  const ids = useFormPart(({ questions }) =>
+    (sought ? findQuestions(questions, sought) : questions).map(({ id }) => id),
+  );
+
+  return {
+    ...outline,
+    ids,
+    sought,
+    seek: (text) => stepAside({ sought: text }),
+    previewing,
+    preview: () => stepAside({ previewing: true }),
+    backToForm: () => setAside({}),
+    undoRemoval: () => actions.putBack(),
+    add() {
+      if (outline.count < LIMITS.questions) actions.added();
+      else announce(`A template holds ${LIMITS.questions} questions at most`, 'danger');
+    },
+    save() {
+      if (outline.unsaved || !outline.version) return actions.saveAsked();
+      announce(`No changes. It stays version ${outline.version}.`);
+      navigation.goBack();
+    },
+    guard: {
+      ...guard,
+      leave() {
+        keptEdits.keep(outline.id, null);
+        guard.leave();
+      },
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+
+/** "6 Jan 2027" for "2027-01-06". An address may hold any text, which is left for the server to refuse. */
+export function dayInWords(day) {
+  const date = new Date(`${day}T12:00:00`);
+  return isValid(date) ? format(date, 'd MMM yyyy') : day;
+}
+
+export function daysInWords({ from, to }) {
+  if (!from) return to && `Up to ${dayInWords(to)}`;
+  if (!to) return `From ${dayInWords(from)}`;
+  return from === to ? dayInWords(from) : `${dayInWords(from)} to ${dayInWords(to)}`;
+}
