@@ -47,6 +47,7 @@ test("each of the administrator's template screens passes axe, in light and dark
   await check('removed');
   await admin.tap('Preview');
   await check('preview');
+  await admin.tap('Edit');
   await admin.tap('Back');
   await check('leave');
   await admin.tap('Keep editing');
@@ -94,7 +95,7 @@ test("the team's records, their filter and the offer of a version pass axe, in l
   await handheld.tap(/Filter$/);
   await handheld.field('First day').fill('6/1/2026');
   await handheld.tap('Show checklists');
-  await handheld.sees('Write 6 Jan or 1 Jun');
+  await handheld.sees('Write 6 Jan 2026 or 1 Jun 2026');
   await check('team-filter');
   await handheld.choose('Checklist', template.name);
   await handheld.choose('Dates', 'Last 7 days');

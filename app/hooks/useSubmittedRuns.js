@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { may } from '../../rules/roles';
 import { allPages } from '../services/api/http';
 import { daysInWords } from '../utils/dayWording';
-import { dotted } from '../utils/wording';
 import { usePagedRead, useRead } from './useRead';
 import { useTemplates } from './useTemplates';
 import { useProfile } from './useWorkspace';
@@ -33,12 +32,12 @@ export function useSubmittedRuns() {
       api.listRuns({ ...filters, status: 'submitted', cursor }),
     ),
     seesTeam,
-    /** Empty if nothing is filtered. */
-    filterWords: dotted(
+    /** A line for each filter. */
+    filterWords: [
       templateId && (template?.name ?? 'One checklist'),
       userId && (person?.displayName ?? 'One person'),
       daysInWords(filters),
-    ),
+    ].filter(Boolean).join('\n'),
     editFilters: () => navigation.navigate('SubmittedFilter', filters),
     clearFilters: () => navigation.setParams(NO_FILTERS),
     open: (id) => navigation.navigate('Record', { id }),

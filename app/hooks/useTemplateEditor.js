@@ -28,11 +28,15 @@ export function useTemplateEditor() {
   const { keptEdits } = useWorkspace();
   const actions = useFormActions();
   const outline = useFormPart(selectOutline);
-  const guard = useLeaveGuard(outline.unsaved);
+  const [aside, setAside] = useState(null);
+  const guard = useLeaveGuard(outline.unsaved || aside !== null);
 
-  // The search and the preview both give way as soon as anything leads to a question.
-  const [aside, setAside] = useState({});
-  const { sought, previewing } = aside.from === outline.opened ? aside : {};
+  // The search and the preview give way to the form on Back, and as soon as anything leads to a question.
+  if (aside && (guard.asking || aside.from !== outline.opened)) {
+    setAside(null);
+    guard.stay();
+  }
+  const { sought, previewing } = aside ?? {};
   const stepAside = (view) => setAside({ ...view, from: outline.opened });
 
   const ids = useFormPart(({ questions }) =>
@@ -46,7 +50,7 @@ export function useTemplateEditor() {
     seek: (text) => stepAside({ sought: text }),
     previewing,
     preview: () => stepAside({ previewing: true }),
-    backToForm: () => setAside({}),
+    backToForm: () => setAside(null),
     undoRemoval: () => actions.putBack(),
     add() {
       if (outline.count < LIMITS.questions) actions.added();

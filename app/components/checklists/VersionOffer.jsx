@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useCarryOver } from '../../hooks/useCarryOver';
 import Across from '../common/Across';
 import BigButton from '../common/BigButton';
@@ -6,11 +7,11 @@ import Panel from '../common/Panel';
 import StatusPill from '../common/StatusPill';
 import Words from '../common/Words';
 
-const NAMED_AT_MOST = 3;
+const NAMED_AT_FIRST = 3;
 
-function QuestionNames({ heading, questions }) {
+function QuestionNames({ heading, questions, whole }) {
   if (questions.length === 0) return null;
-  const names = questions.slice(0, NAMED_AT_MOST).map(({ text }) => `“${text}”`);
+  const names = questions.slice(0, whole ? undefined : NAMED_AT_FIRST).map(({ text }) => `“${text}”`);
   const more = questions.length - names.length;
   return (
     <Words kind="detail">{`${heading}: ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}`}</Words>
@@ -19,6 +20,8 @@ function QuestionNames({ heading, questions }) {
 
 export default function VersionOffer({ draftId, version, newest, onKeep, onStart }) {
   const { kept, again, added, dropped } = useCarryOver(draftId, version, newest);
+  const [whole, setWhole] = useState(false);
+  const hasMore = !whole && [again, added, dropped].some(({ length }) => length > NAMED_AT_FIRST);
   return (
     <Panel>
       <Words kind="strong">{`Version ${newest.version} is available`}</Words>
@@ -30,9 +33,10 @@ export default function VersionOffer({ draftId, version, newest, onKeep, onStart
         <StatusPill tone="caution" text={`${again.length} to answer again`} />
         <StatusPill tone="accent" text={`${added.length} new`} />
       </Across>
-      <QuestionNames heading="To answer again" questions={again} />
-      <QuestionNames heading="New" questions={added} />
-      <QuestionNames heading="No longer asked" questions={dropped} />
+      <QuestionNames heading="To answer again" questions={again} whole={whole} />
+      <QuestionNames heading="New" questions={added} whole={whole} />
+      <QuestionNames heading="No longer asked" questions={dropped} whole={whole} />
+      {hasMore && <BigButton small look="plain" label="Name them all" onPress={() => setWhole(true)} />}
       <ButtonRow>
         <BigButton look="plain" label={`Keep version ${version.version}`} onPress={onKeep} />
         <BigButton look="tinted" label={`Start version ${newest.version}`} onPress={onStart} />
