@@ -2,6 +2,6 @@ import HomeScreen from '../../screens/HomeScreen';
 import ProfileScreen from '../../screens/ProfileScreen';
 
 export const accountRoutes = [
-  { name: 'Home', path: '', icon: 'home', work: 'useAccount', component: HomeScreen },
+  { name: 'Home', path: 'home', icon: 'home', work: 'useAccount', component: HomeScreen },
   { name: 'Profile', path: 'profile', icon: 'person', work: 'useAccount', component: ProfileScreen },
 ];
