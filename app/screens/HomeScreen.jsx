@@ -1,16 +1,11 @@
-import PersonCard from '../components/common/PersonCard';
+import { may } from '../../rules/roles';
 import ScreenFrame from '../components/common/ScreenFrame';
-import ScrollBody from '../components/common/ScrollBody';
+import ProgressBoard from '../components/home/ProgressBoard';
+import SetUpBoard from '../components/home/SetUpBoard';
 import { useProfile } from '../hooks/useWorkspace';
-import { longDay } from '../utils/moments';
 
 export default function HomeScreen() {
-  const profile = useProfile();
   return (
-    <ScreenFrame tab>
-      <ScrollBody>
-        <PersonCard profile={profile} detail={longDay(new Date())} />
-      </ScrollBody>
-    </ScreenFrame>
+    <ScreenFrame tab>{may(useProfile(), 'administer') ? <SetUpBoard /> : <ProgressBoard />}</ScreenFrame>
   );
 }
