@@ -5,6 +5,9 @@ import Glyph from './Glyph';
 import GlyphButton from './GlyphButton';
 import TextBox from './TextBox';
 
+// Not in the style sheet: on the web that makes a class, which loses to Paper's inline padding.
+const BETWEEN_ICONS = { paddingLeft: TARGET.least, paddingRight: TARGET.least };
+
 /** A box that filters as it is typed in. Pass its text through useSettled before asking the server. */
 export default function SearchBox({ label, placeholder = label, value, onChangeText, ...input }) {
   const { quietInk } = usePalette();
@@ -19,7 +22,7 @@ export default function SearchBox({ label, placeholder = label, value, onChangeT
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        contentStyle={styles.text}
+        contentStyle={BETWEEN_ICONS}
         {...input}
       />
       <Glyph name="search" color={quietInk} style={styles.lens} />
@@ -38,7 +41,6 @@ export default function SearchBox({ label, placeholder = label, value, onChangeT
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  text: { paddingLeft: TARGET.least, paddingRight: TARGET.least },
   lens: { position: 'absolute', left: GAP.base, pointerEvents: 'none' },
   clear: { position: 'absolute', right: GAP.hair },
 });
