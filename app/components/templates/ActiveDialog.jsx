@@ -3,20 +3,20 @@ import ConfirmDialog from '../common/ConfirmDialog';
 import Notice from '../common/Notice';
 
 const DEACTIVATE = {
-  label: 'Deactivate',
+  verb: 'Deactivate',
   look: 'danger',
   text: 'It leaves New checklist. Open drafts can still be submitted, and its records stay.',
 };
-const ACTIVATE = { label: 'Activate', text: 'It appears in New checklist for every picker and supervisor.' };
+const ACTIVATE = { verb: 'Activate', text: 'It appears in New checklist for every picker and supervisor.' };
 
 export default function ActiveDialog({ template, onDone }) {
   const { busy, failure, run } = useActiveSwitch(template, onDone);
-  const { text, ...button } = template.active ? DEACTIVATE : ACTIVATE;
+  const { verb, look, text } = template.active ? DEACTIVATE : ACTIVATE;
   return (
     <ConfirmDialog
-      title={`${button.label} ${template.name}?`}
+      title={`${verb} ${template.name}?`}
       text={text}
-      actions={[{ ...button, busy, onPress: run }]}
+      actions={[{ label: `${verb} template`, look, busy, onPress: run }]}
       onDismiss={() => !busy && onDone()}
     >
       {failure && <Notice tone="danger" title={failure.message} />}
