@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { itemProblems, locationProblems, tidyItem, tidyLocation } from '../../rules/masters.js';
 import { requireNoProblems } from '../../rules/problems.js';
-import { Refusal } from '../../rules/refusals.js';
 import { register } from './register.js';
 
 function master({ table, searchFields, tidy, problemsOf }) {
@@ -17,8 +16,7 @@ function master({ table, searchFields, tidy, problemsOf }) {
     create: async (context, fields) => stored.insert(context, checked(randomUUID(), fields)),
 
     async change(context, id, fields) {
-      const before = await stored.find(context, id);
-      if (!before) throw new Refusal('not_found');
+      const before = await stored.get(context, id);
       return stored.update(context, checked(id, { ...before, ...fields }));
     },
   };

@@ -1,5 +1,6 @@
 import { codeKey } from '../../rules/codes.js';
 import { duplicateOf } from '../../rules/problems.js';
+import { Refusal } from '../../rules/refusals.js';
 import { onePage, pageOf, readCursor } from '../database/paging.js';
 import { insertInto, prepared, updateById, whereEqual } from '../database/prepared.js';
 import { beginningWith, indexPhrase, leadingWordFirst, phrasesHaving } from '../search/tokens.js';
@@ -40,7 +41,14 @@ export function register({ table, codeField, searchFields }) {
     return all.where('phrase', 'in', phrases).where(phrasesHaving(others, [`${table}.phrase`]));
   }
 
+  async function get({ db }, id) {
+    const record = await findBy(db, { id });
+    if (!record) throw new Refusal('not_found');
+    return record;
+  }
+
   return {
+    get,
     find: ({ db }, id) => findBy(db, { id }),
     findByCode: ({ db }, code) => findBy(db, { codeKey: codeKey(code) }),
     insert: storingWith(insertInto(table)),

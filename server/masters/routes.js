@@ -27,6 +27,12 @@ export async function masterRoutes(app) {
         request.read(master.list, { ...request.query, activeOnly: !may(request.user, 'administer') }),
     );
 
+    app.get(
+      `/${name}/:id`,
+      route('administer', `Read one of the ${name}`, { params: idInPath, response: { 200: record } }),
+      (request) => request.read(master.get, request.params.id),
+    );
+
     app.post(
       `/${name}`,
       route('administer', `Add to the ${name}`, {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { requireNoProblems } from '../../rules/problems.js';
-import { Refusal } from '../../rules/refusals.js';
 import { endsSessions, requireAdminRemains, tidyUser, userProblems } from '../../rules/users.js';
 import { hashPassword } from '../auth/passwords.js';
 import { endSessionsOf } from '../auth/sessions.js';
@@ -33,8 +32,7 @@ export async function createUser(context, fields) {
 }
 
 export async function changeUser(context, id, fields) {
-  const before = await users.find(context, id);
-  if (!before) throw new Refusal('not_found');
+  const before = await users.get(context, id);
   const after = { ...before, ...fields };
   requireAdminRemains(before, after, await countActiveAdmins(context));
   requireNoProblems(userProblems(after));

@@ -31,6 +31,12 @@ export async function userRoutes(app) {
     (request) => request.read(users.list, request.query),
   );
 
+  app.get(
+    '/users/:id',
+    route('administer', 'Read a user', { params: idInPath, response: { 200: USER } }),
+    (request) => request.read(users.get, request.params.id),
+  );
+
   app.post(
     '/users',
     route('administer', 'Add a user', {

@@ -51,6 +51,7 @@ function handlersFor(noun, { table, searched, tidy, problems, beforeSave, showsI
 
   return {
     [`list${noun}s`]: ['readMasters', list],
+    [`get${noun}`]: ['administer', ({ tables }, id) => found(tables[table][id])],
     [`create${noun}`]: ['administer', (context, row) => save(context, { id: context.newId() }, row)],
     [`update${noun}`]: [
       'administer',
@@ -68,7 +69,7 @@ export const masterHandlers = {
   }),
   ...handlersFor('Location', {
     table: 'locations',
-    searched: ['code', 'zone'],
+    searched: ['code'],
     tidy: tidyLocation,
     problems: locationProblems,
   }),
