@@ -1,0 +1,2 @@
+export { default as MasterEditor } from './MasterEditorScreen';
+export { default as Masters } from './MastersScreen';
