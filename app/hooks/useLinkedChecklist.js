@@ -6,7 +6,7 @@ import { useRead } from './useRead';
 import { useWorkspace } from './useWorkspace';
 
 /** The checklist that follows a picked indent. It stays `due` to its picker until one has been submitted. */
-export function useLinkedChecklist({ id, indent, isMine }) {
+export function useLinkedChecklist(id, { indent, isMine }) {
   const navigation = useNavigation();
   const store = useStore();
   const { drafts, tryNow } = useWorkspace();

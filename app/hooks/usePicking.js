@@ -11,7 +11,7 @@ export function usePicking(id) {
   const { api, indents, lines } = useWorkspace();
   const offline = useOffline();
   const shown = useIndent(id);
-  const checklist = useLinkedChecklist(shown);
+  const checklist = useLinkedChecklist(id, shown);
 
   const start = useAction(() => indents.change(id, api.startIndent));
   const complete = useAction(async () => {
@@ -26,6 +26,8 @@ export function usePicking(id) {
     await shown.read.refresh();
   });
 
+  const current = (shown.pickable && complete) || (checklist.due && checklist.open) || start;
+
   return {
     ...shown,
     offline,
@@ -33,6 +35,8 @@ export function usePicking(id) {
     complete,
     checklist,
     resend,
+    /** The move that is due, if its last try failed for a reason that still holds. */
+    failed: current.failure && (offline || !current.failure.unreachable) ? current : null,
     dropUnsent() {
       if (!shown.indent) navigation.goBack();
       lines.drop(id);

@@ -31,10 +31,7 @@ function buttonsFor(
 
 /** What can be done with the indent now, and why the last try failed. */
 export default function PickingDock({ picking, onNext }) {
-  const { start, complete, checklist, offline } = picking;
-  const failed = [start, complete, checklist.open].find(
-    ({ failure }) => failure && (offline || !failure.unreachable),
-  );
+  const { failed, offline } = picking;
   return (
     <>
       {failed && (
