@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { selectWork } from '../redux/workSlice';
 import { useDraftSummaries } from './useDraftSummaries';
@@ -12,7 +13,7 @@ export function useDraftList() {
     ...useWorkRefresh(),
     summaries: useDraftSummaries(),
     unreadable: useSelector((state) => selectWork(state).unreadableIds.length),
-    open: (id) => navigation.navigate('Fill', { id }),
+    open: useCallback((id) => navigation.navigate('Fill', { id }), [navigation]),
     discard: drafts.discard,
   };
 }

@@ -1,14 +1,18 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectActiveTemplates, selectDrafts, selectVersions, versionKey } from '../redux/workSlice';
 import { summariseDraft } from '../utils/checklistWording';
 import { useVisibleSelector } from './useWorkspace';
+
+// An unchanged draft keeps its summary, so that its card is not drawn again. The date is part of the key,
+// since "07:02" becomes "yesterday, 07:02".
+const summarise = weakMapMemoize(summariseDraft);
 
 const selectSummaries = createSelector(
   [selectDrafts, selectVersions, selectActiveTemplates],
   (drafts, versions, active) =>
     drafts.map((draft) => {
       const newest = active?.find((template) => template.id === draft.templateId);
-      return summariseDraft(draft, versions[versionKey(draft)], newest);
+      return summarise(draft, versions[versionKey(draft)], newest, new Date().toDateString());
     }),
 );
 

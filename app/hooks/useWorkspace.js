@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { createContext, useContext, useEffect, useMemo } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { selectProfile } from '../redux/sessionSlice';
 import { selectWork } from '../redux/workSlice';
 import { watchSyncTriggers } from '../services/offline/syncTriggers';
@@ -20,8 +20,10 @@ export function useLiveWorkspace() {
   return workspace;
 }
 
-const unchanged = () => true;
-
-/** A selector that rests while its screen is covered, so that typing never redraws the lists behind it. */
-export const useVisibleSelector = (selector, isEqual) =>
-  useSelector(selector, useIsFocused() ? isEqual : unchanged);
+/** A selector that rests while its screen is covered, so that typing costs nothing in the lists behind it. */
+export function useVisibleSelector(selector, isEqual) {
+  const store = useStore();
+  const focused = useIsFocused();
+  const whenCovered = useMemo(() => !focused && selector(store.getState()), [focused, selector, store]);
+  return useSelector(focused ? selector : () => whenCovered, isEqual);
+}

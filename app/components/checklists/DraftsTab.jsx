@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDraftList } from '../../hooks/useDraftList';
 import { counted } from '../../utils/wording';
 import CardList, { Spaced } from '../common/CardList';
@@ -13,8 +13,15 @@ import DraftCard from './DraftCard';
 const NO_DRAFTS = { icon: 'clipboard-outline', title: 'No drafts', advice: 'Start one with New checklist.' };
 
 export default function DraftsTab() {
-  const list = useDraftList();
+  const { open, ...list } = useDraftList();
   const [discarding, setDiscarding] = useState(null);
+  // While this stays the same, the list draws only the cards whose summaries changed.
+  const renderDraft = useCallback(
+    ({ item }) => (
+      <DraftCard summary={item} onOpen={() => open(item.id)} onDiscard={() => setDiscarding(item)} />
+    ),
+    [open, setDiscarding],
+  );
 
   function discard() {
     list.discard(discarding.id);
@@ -39,9 +46,7 @@ export default function DraftsTab() {
       <CardList
         read={list}
         data={list.summaries}
-        renderItem={({ item }) => (
-          <DraftCard summary={item} onOpen={() => list.open(item.id)} onDiscard={() => setDiscarding(item)} />
-        )}
+        renderItem={renderDraft}
         above={notices}
         ListEmptyComponent={list.loading ? <LoadingCards /> : <NothingHere {...NO_DRAFTS} />}
       />
