@@ -43,6 +43,11 @@ export function useTemplateEditor() {
     (sought ? findQuestions(questions, sought) : questions).map(({ id }) => id),
   );
 
+  function finish(outcome) {
+    announce(outcome);
+    if (navigation.isFocused()) guard.withoutAsking(() => navigation.popTo('Tabs', { screen: 'Templates' }));
+  }
+
   return {
     ...outline,
     ids,
@@ -57,10 +62,10 @@ export function useTemplateEditor() {
       else announce(`A template holds ${LIMITS.questions} questions at most`, 'danger');
     },
     save() {
-      if (outline.unsaved || !outline.version) return actions.saveAsked();
-      announce(`No changes. It stays version ${outline.version}.`);
-      navigation.goBack();
+      if (outline.unsaved || !outline.version) actions.saveAsked();
+      else finish(`No changes. It stays version ${outline.version}.`);
     },
+    finish,
     guard: {
       ...guard,
       leave() {

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { codeKey } from '../../rules/codes';
 import { templateChanges } from '../../rules/templateChanges';
-import { announce } from '../utils/announce';
 import { contentOf } from '../utils/templateForm';
 import { useAction } from './useAction';
 import { useFormActions, useFormPart } from './useTemplateForm';
@@ -9,8 +7,7 @@ import { useShowTemplate, useTemplates } from './useTemplates';
 import { useWorkspace } from './useWorkspace';
 
 /** What saving the open editor would do, and the action that does it. */
-export function useTemplateSave(guard) {
-  const navigation = useNavigation();
+export function useTemplateSave(finish) {
   const { api, keptEdits } = useWorkspace();
   const actions = useFormActions();
   const show = useShowTemplate();
@@ -28,8 +25,7 @@ export function useTemplateSave(guard) {
     keptEdits.keep(id, null);
     actions.saved(template);
     show(template);
-    announce(`Saved as version ${template.version}`);
-    if (navigation.isFocused()) guard.withoutAsking(navigation.goBack);
+    finish(`Saved as version ${template.version}`);
   }
 
   function onFailure(failure) {

@@ -4,8 +4,8 @@ import ConfirmDialog from '../common/ConfirmDialog';
 import Notice from '../common/Notice';
 import ChangeList from './ChangeList';
 
-export default function SaveDialog({ guard }) {
-  const { save, dismiss, version, count, changes, inactive, nameIsTaken } = useTemplateSave(guard);
+export default function SaveDialog({ onSaved }) {
+  const { save, dismiss, version, count, changes, inactive, nameIsTaken } = useTemplateSave(onSaved);
   const action = (label, active, look) => ({ label, look, busy: save.busy, onPress: () => save.run(active) });
   const offer = changes
     ? {

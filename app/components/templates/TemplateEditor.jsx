@@ -40,7 +40,7 @@ export default function TemplateEditor() {
   return (
     <ScreenFrame header={<EditorHeader editor={editor} />} dock={<EditorDock editor={editor} />}>
       {editor.previewing ? <TemplatePreview editor={editor} /> : <TemplateForm editor={editor} />}
-      {editor.confirming && <SaveDialog guard={editor.guard} />}
+      {editor.confirming && <SaveDialog onSaved={editor.finish} />}
       <LeaveDialog guard={editor.guard} />
     </ScreenFrame>
   );
