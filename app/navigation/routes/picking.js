@@ -1,23 +1,23 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../lazyScreen';
 
 export const pickingRoutes = [
   {
     name: 'Indents',
     path: 'indents',
     icon: 'cube',
-    component: lazy(() => import('../../screens/IndentsScreen')),
+    component: lazyScreen(() => import('../../screens/IndentsScreen')),
   },
   {
     name: 'Search',
     path: 'search',
     icon: 'search',
-    component: lazy(() => import('../../screens/SearchScreen')),
+    component: lazyScreen(() => import('../../screens/SearchScreen')),
   },
-  { name: 'Indent', path: 'indents/:id', component: lazy(() => import('../../screens/IndentScreen')) },
+  { name: 'Indent', path: 'indents/:id', component: lazyScreen(() => import('../../screens/IndentScreen')) },
   {
     name: 'IndentEditor',
     path: 'indent-editor/:id?',
     work: 'manageIndents',
-    component: lazy(() => import('../../screens/IndentEditorScreen')),
+    component: lazyScreen(() => import('../../screens/IndentEditorScreen')),
   },
 ].map((route) => ({ work: 'pick', ...route }));

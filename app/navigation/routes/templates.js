@@ -1,8 +1,8 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../lazyScreen';
 
 // The web build puts whatever two lazy files share into the first download, so these come as one file.
 const screen = (name) =>
-  lazy(async () => ({ default: (await import('../../screens/templateScreens'))[name] }));
+  lazyScreen(async () => ({ default: (await import('../../screens/templateScreens'))[name] }));
 
 export const templateRoutes = [
   { name: 'Templates', path: 'templates', work: 'administer', icon: 'document-text' },
