@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { guardDoubleTaps } from './services/doubleTaps';
 
+guardDoubleTaps();
 registerRootComponent(App);

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/tokens';
+import ListCell from './ListCell';
 import { BODY_PADDING, scrollingProps } from './scrolling';
 
 const DRAW_AHEAD = 900;
@@ -21,6 +22,7 @@ export default function CardList({ read, above, below, joined, ...list }) {
       drawDistance={DRAW_AHEAD}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       contentContainerStyle={BODY_PADDING}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={joined ? undefined : Gap}
       ListHeaderComponent={above}
       ListFooterComponent={below && <View style={styles.below}>{below}</View>}
