@@ -37,7 +37,9 @@ export function useSubmittedRuns() {
       templateId && (template?.name ?? 'One checklist'),
       userId && (person?.displayName ?? 'One person'),
       daysInWords(filters),
-    ].filter(Boolean).join('\n'),
+    ]
+      .filter(Boolean)
+      .join('\n'),
     editFilters: () => navigation.navigate('SubmittedFilter', filters),
     clearFilters: () => navigation.setParams(NO_FILTERS),
     open: (id) => navigation.navigate('Record', { id }),

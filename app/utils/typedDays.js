@@ -53,7 +53,9 @@ function spanOf([typedYear, typedMonth, day], now) {
   if (month < 1 || month > 12 || year < 1900 || year > 2999) return null;
   if (!day) return monthSpan(year, month);
   const date = new Date(year, month - 1, Number(day));
-  return date.getDate() === Number(day) ? { ...span(date), words: format(date, typedYear ? 'd MMM yyyy' : 'd MMM') } : null;
+  return date.getDate() === Number(day)
+    ? { ...span(date), words: format(date, typedYear ? 'd MMM yyyy' : 'd MMM') }
+    : null;
 }
 
 /** Reads a day, or a whole month, as people type it. Gives `{from, to}`, `{problem}`, or `{}` for blank text. */
