@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
-import { guardDoubleTaps } from './services/doubleTaps';
+import { setUpPlatform } from './services/platformSetUp';
 
-guardDoubleTaps();
+setUpPlatform();
 registerRootComponent(App);

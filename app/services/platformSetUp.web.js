@@ -1,5 +1,5 @@
 /** A browser swaps screens at once, so a double tap's second half would land on whatever the first one opened. */
-export function guardDoubleTaps() {
+function guardDoubleTaps() {
   let first;
   function guard(click) {
     const control = click.target.closest('[role]');
@@ -7,4 +7,10 @@ export function guardDoubleTaps() {
     else first = control;
   }
   document.addEventListener('click', guard, { capture: true });
+}
+
+export function setUpPlatform() {
+  guardDoubleTaps();
+  // Unless asked, a browser that is short of disk may clear a site's storage, drafts included.
+  navigator.storage.persist();
 }
