@@ -75,7 +75,7 @@ export function handheldOn(page, url) {
 
     /** Scrolls the top screen's list until the locator is drawn, then into view. */
     async scrollTo(locator) {
-      await page.mouse.move(8, 300);
+      await page.mouse.move(8, page.viewportSize().height / 2);
       await expect(async () => {
         if ((await locator.count()) === 0) await page.mouse.wheel(0, 700);
         await locator.scrollIntoViewIfNeeded({ timeout: 200 });
