@@ -60,6 +60,14 @@ test.each(['q=a', 'q=+a+', 'q=😀', '', 'q=ab&field=zone'])('"%s" is refused', 
   expect((await site.picker.get(`/search?${query}`, 400)).code).toBe('bad_request');
 });
 
+test('a number is found by all of its words, and not by words from two numbers', async () => {
+  const [first] = [await ready({ number: 'ORDER-41-N' }), await ready({ number: 'ORDER-42-S' })];
+  const numbered = async (q) => idsOf((await find(site.picker, q, 'number')).indents);
+  expect(await numbered('order 41')).toEqual([first.id]);
+  expect(await numbered('order 41 s')).toEqual([]);
+  expect(await numbered('order 43')).toEqual([]);
+});
+
 test('saving a draft rebuilds what it is found by', async () => {
   const draft = await site.draftIndent(site.supervisor, { number: 'FORMER', locations: ['FORMER-1'] });
   await site.supervisor.put(`/indents/${draft.id}`, { ...draft, number: 'LATTER', lines: [] });

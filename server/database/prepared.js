@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { boundedCache } from '../boundedCache.js';
 
 const KEPT_SHAPES = 100;
@@ -41,3 +42,6 @@ export const whereEqual = (query, values) =>
   Object.entries(values)
     .filter(([, value]) => value !== undefined)
     .reduce((narrowed, [column, value]) => narrowed.where(column, '=', value), query);
+
+/** A text column to test where the planner must not pick that column's index, on either engine. */
+export const unindexed = (column) => sql`${sql.ref(column)} || ''`;

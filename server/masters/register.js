@@ -1,9 +1,10 @@
 import { codeKey } from '../../rules/codes.js';
 import { duplicateOf } from '../../rules/problems.js';
 import { Refusal } from '../../rules/refusals.js';
+import { searchWords } from '../../rules/search.js';
 import { onePage, pageOf, readCursor } from '../database/paging.js';
 import { insertInto, prepared, updateById, whereEqual } from '../database/prepared.js';
-import { beginningWith, indexPhrase, leadingWordFirst, phrasesHaving } from '../search/tokens.js';
+import { indexPhrase, phrasesWith } from '../search/tokens.js';
 
 const toRecord = (row) => row && { ...row, active: row.active === 1 };
 
@@ -30,16 +31,11 @@ export function register({ table, codeField, searchFields }) {
       return findBy(db, { id: record.id });
     };
 
-  function matching(db, [leading, ...others]) {
-    const all = db.selectFrom(table).selectAll();
-    if (!leading) return all;
-    const phrases = db
-      .selectFrom('phrase_tokens')
-      .select('phrase_tokens.phrase')
-      .where('kind', '=', table)
-      .where(beginningWith('phrase_tokens', leading));
-    return all.where('phrase', 'in', phrases).where(phrasesHaving(others, [`${table}.phrase`]));
-  }
+  const matching = (db, typed) =>
+    searchWords(typed).reduce(
+      (found, word) => found.where('phrase', 'in', phrasesWith(db, table, word)),
+      db.selectFrom(table).selectAll(),
+    );
 
   async function get({ db }, id) {
     const record = await findBy(db, { id });
@@ -55,7 +51,7 @@ export function register({ table, codeField, searchFields }) {
     update: storingWith(updateById(table)),
 
     async list({ db }, { q = '', activeOnly, limit, cursor }) {
-      const found = whereEqual(matching(db, leadingWordFirst(q)), { active: activeOnly ? 1 : undefined });
+      const found = whereEqual(matching(db, q), { active: activeOnly ? 1 : undefined });
       const rows = await onePage(found, readCursor(cursor), { key: 'codeKey', id: 'id', limit }).execute();
       return pageOf(rows, { limit, keyOf: (row) => row.codeKey, toRecord });
     },

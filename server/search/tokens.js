@@ -1,7 +1,7 @@
 // Prefix search is a range of an index of tokens. A "phrase" is one wording of an item, location or user:
 // its tokens are stored once, however many lines repeat it, and stay for the lines that keep an old wording.
 import { hash } from 'node:crypto';
-import { searchWords, tokensOf } from '../../rules/search.js';
+import { tokensOf } from '../../rules/search.js';
 import { insertInto, prepared } from '../database/prepared.js';
 
 const LAST_CHARACTER = '\u{10ffff}';
@@ -28,32 +28,17 @@ export async function indexPhrase(db, kind, texts) {
   return phrase;
 }
 
-/** The typed words, longest first: that one is likely the rarest, so it leads the search. */
-export const leadingWordFirst = (typed) =>
-  searchWords(typed).sort((left, right) => right.length - left.length);
+export const begunBy = (table, word) => (eb) =>
+  eb.and([eb(`${table}.token`, '>=', word), eb(`${table}.token`, '<', word + LAST_CHARACTER)]);
 
 /** Keeps one row of `table` for each record with a token that `word` begins: the first such token's. */
-export const beginningWith = (table, word) => (eb) =>
-  eb.and([
-    eb(`${table}.token`, '>=', word),
-    eb(`${table}.token`, '<', word + LAST_CHARACTER),
-    eb(`${table}.previous`, '<', word),
-  ]);
+export const firstBegunBy = (table, word) => (eb) =>
+  eb.and([begunBy(table, word)(eb), eb(`${table}.previous`, '<', word)]);
 
-/** Whether each word begins a token in `table` whose `key` equals one of the outer query's `columns`. */
-export const havingWords =
-  (words, { table, key, columns }) =>
-  (eb) => {
-    const has = (word) => (column) =>
-      eb.exists(
-        eb
-          .selectFrom(`${table} as other`)
-          .select('other.token')
-          .whereRef(`other.${key}`, '=', column)
-          .where(beginningWith('other', word)),
-      );
-    return eb.and(words.map((word) => eb.or(columns.map(has(word)))));
-  };
-
-export const phrasesHaving = (words, columns) =>
-  havingWords(words, { table: 'phrase_tokens', key: 'phrase', columns });
+/** The query for the phrases of a kind that have a token that `word` begins. */
+export const phrasesWith = (db, kind, word) =>
+  db
+    .selectFrom('phrase_tokens as known')
+    .select('known.phrase')
+    .where('known.kind', '=', kind)
+    .where(begunBy('known', word));

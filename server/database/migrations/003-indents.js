@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { mayReferTo, primary, refersTo, required, unique } from '../columns.js';
 
-const INDEXES = {
+export const INDEXES = {
   indents_listed: ['indents', 'status', 'listKey', 'id'],
   indents_listed_by_assignee: ['indents', 'assigneeId', 'status', 'listKey', 'id'],
   indents_by_picked_time: ['indents', 'status', 'pickedAt', 'assigneeId'],
   lines_by_indent: ['lines', 'indentId', 'position'],
-  lines_by_item: ['lines', 'status', 'itemPhrase', 'assigneeId'],
-  lines_by_location: ['lines', 'status', 'locationPhrase', 'assigneeId'],
+  lines_by_item: ['lines', 'status', 'itemPhrase', 'assigneeId', 'locationPhrase'],
+  lines_by_location: ['lines', 'status', 'locationPhrase', 'assigneeId', 'itemPhrase'],
   number_tokens_by_token: ['number_tokens', 'status', 'token'],
   number_tokens_by_assignee: ['number_tokens', 'assigneeId', 'status', 'token'],
 };
