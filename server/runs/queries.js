@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { compareText } from '../../rules/codes.js';
 import { onePage, pageOf, readCursor } from '../database/paging.js';
-import { insertInto, prepared, updateById, whereEqual } from '../database/prepared.js';
+import { insertInto, prepared, unindexed, updateById, whereEqual } from '../database/prepared.js';
 
 export const LISTED_STATUSES = ['draft', 'submitted'];
 
@@ -56,11 +56,9 @@ const selectPage = prepared(
     // Submitting is a run's last change. The status is a literal, as the partial indexes need.
     const key = status === 'submitted' ? 'runs.submittedAt' : 'runs.updatedAt';
     const source = indentId ? runsOfIndent(db, indentId) : db.selectFrom('runs');
-    const found = whereEqual(withNames(source), {
-      'runs.status': sql.lit(status),
-      'runs.userId': userId,
-      'runs.templateId': templateId,
-    })
+    const template = userId ? unindexed('runs.templateId') : 'runs.templateId';
+    const found = whereEqual(withNames(source), { 'runs.status': sql.lit(status), 'runs.userId': userId })
+      .$if(Boolean(templateId), (query) => query.where(template, '=', templateId))
       .$if(Boolean(since), (query) => query.where(key, '>=', since))
       .$if(Boolean(before), (query) => query.where(key, '<', before));
     return onePage(found, cursor, { key, id: 'runs.id', limit, direction: 'desc' });

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { mayReferTo, primary, refersTo, required, unique } from '../columns.js';
 
-const SUBMITTED_BY = {
-  runs_submitted: [],
-  runs_submitted_by_user: ['userId'],
-  runs_submitted_by_template: ['templateId'],
-  runs_submitted_by_user_and_template: ['userId', 'templateId'],
+// Each costs a submit one more page written. One person's runs are few enough to sift for a template.
+const SUBMITTED_INDEXES = {
+  runs_submitted: ['submittedAt', 'id'],
+  runs_submitted_by_template: ['templateId', 'submittedAt', 'id'],
+  runs_submitted_by_user: ['userId', 'submittedAt', 'id', 'templateId'],
 };
 
 export async function up({ schema }, text) {
@@ -54,9 +54,7 @@ export async function up({ schema }, text) {
   const index = (name, columns) => schema.createIndex(name).on('runs').columns(columns);
   await index('runs_drafts', ['userId']).where(sql.ref('status'), '=', 'draft').execute();
   await index('runs_by_indent', ['indentId']).where('indentId', 'is not', null).execute();
-  for (const [name, columns] of Object.entries(SUBMITTED_BY)) {
-    await index(name, [...columns, 'submittedAt', 'id'])
-      .where(sql.ref('status'), '=', 'submitted')
-      .execute();
+  for (const [name, columns] of Object.entries(SUBMITTED_INDEXES)) {
+    await index(name, columns).where(sql.ref('status'), '=', 'submitted').execute();
   }
 }
