@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, existsSync, readdirSync, statSync } from 'node:fs';
+import { copyFileSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ON_POSTGRES, scratchStorage } from './support/scratchStorage.js';
 import { runCli } from './support/serverProcess.js';
@@ -78,6 +78,13 @@ test('a backup is one file for its owner alone, leaves the site as it was, and o
     stderr: expect.stringContaining('already exists'),
   });
   expect(runCli(['backup', join(file, 'below')], site.env).stderr).toMatch(/^Cannot write the backup: .*\n$/);
+});
+
+test('a restored copy that anyone could read is made private', () => {
+  const file = join(spare.folder, 'warehouse.db');
+  writeFileSync(file, '', { mode: 0o644 });
+  expect(runCli(['seed-admin', 'admin'], { DATA_DIR: spare.folder }).status).toBe(0);
+  expect(statSync(file).mode & 0o777).toBe(0o600);
 });
 
 test.each([
