@@ -53,7 +53,7 @@ export async function listIndents({ db, user }, { status, limit, cursor }) {
   return pageOf(rows, { limit, keyOf: (row) => row.listKey });
 }
 
-const toRow = (indent) => ({
+export const headerRow = (indent) => ({
   ...Object.fromEntries(HEADER.map((column) => [column, indent[column]])),
   codeKey: codeKey(indent.number),
   listKey: indentListKey(indent),
@@ -65,11 +65,11 @@ const regroupings = SEARCHED_TABLES.map((table) =>
   prepared((db, { id, ...group }) => db.updateTable(table).set(group).where('indentId', '=', id)),
 );
 
-export const insertHeader = (db, indent) => insertHeaderRow(db, toRow(indent));
+export const insertHeader = (db, indent) => insertHeaderRow(db, headerRow(indent));
 
 export async function updateHeader(db, indent) {
   const { id, status, assigneeId } = indent;
-  await updateHeaderRow(db, toRow(indent));
+  await updateHeaderRow(db, headerRow(indent));
   for (const regroup of regroupings) await regroup(db, { id, status, assigneeId });
 }
 
