@@ -65,7 +65,7 @@ export function useSubmittedFilter() {
       onChangeText: (text) => form.setFieldValue(name, text),
       onBlur: () => form.setFieldTouched(name),
       problem: form.touched[name] && days.problems[name],
-      hint: days[name] ? dayInWords(days[name]) : 'Such as 6 Jan',
+      hint: days[name] ? dayInWords(days[name], 'EEE d MMM yyyy') : 'Such as 6 Jan',
     }),
     span: spanChoice(form.values, (typed) => form.setValues({ ...form.values, ...typed })),
     apply: () => form.submitForm(),

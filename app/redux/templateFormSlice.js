@@ -18,7 +18,9 @@ const initialState = {
   sent: [],
   /** The one question whose fields are shown. Each new object scrolls to it, or to the top if it has no `id`. */
   opened: null,
+  /** The last removal, which can be undone until something else is edited. */
   removed: null,
+  /** Whether Save has been refused, so that unfinished fields count as wrong. */
   checked: false,
   confirming: false,
   news: null,
@@ -60,9 +62,10 @@ const formSlice = createSlice({
     },
     edited(state, { payload: { id, ...fields } }) {
       Object.assign(state.questions[indexOf(current(state), id)], fields);
+      state.removed = null;
     },
     opened(state, { payload: id }) {
-      Object.assign(state, { opened: { id }, removed: null });
+      state.opened = { id };
     },
     closed(state) {
       state.opened = null;
@@ -72,8 +75,11 @@ const formSlice = createSlice({
       prepare: (place) => ({ payload: { ...place, id: newQuestionId() } }),
       reducer(state, { payload: { id, after, copy } }) {
         const index = after ? indexOf(state, after) + 1 : state.questions.length;
-        state.questions.splice(index, 0, { ...(copy ? state.questions[index - 1] : BLANK_QUESTION), id });
-        Object.assign(state, { opened: { id, isNew: true }, removed: null });
+        const above = state.questions[index - 1];
+        // A double tap must not leave two blank questions.
+        const isRepeat = above?.text === '' && above.id === state.opened?.id;
+        if (!isRepeat) state.questions.splice(index, 0, { ...(copy ? above : BLANK_QUESTION), id });
+        Object.assign(state, { opened: { id: isRepeat ? above.id : id, isNew: true }, removed: null });
       },
     },
     moved(state, { payload: { id, to } }) {

@@ -129,3 +129,20 @@ test('Keep version 1 puts the offer away until it is asked for, or until there i
   await tap('Name them all');
   expectTexts('New: “A”, “B”, “C”, “D”');
 });
+
+test('an answer on which two devices disagree is chosen before it is carried over', async () => {
+  const { id, revision } = draftElsewhere({ charge: 10 });
+  publish([CHARGE]);
+  await renderApp(site, 'picker');
+  await openDraft();
+  site.picker.saveRun(id, { answers: { charge: 20 }, revision });
+  await type('Battery charge (required)', '30');
+  await tap('Save draft');
+  expect(screen.getByRole('button', { name: 'Start version 2' })).toBeDisabled();
+  await tap('30, This device', 'radio');
+  await tap('Start version 2');
+  await reviewAndSubmit();
+  expect(site.picker.listRuns({ status: 'submitted' }).items).toMatchObject([
+    { templateVersion: 2, answers: { charge: 30 } },
+  ]);
+});

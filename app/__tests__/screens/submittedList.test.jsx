@@ -88,6 +88,6 @@ test('typed days include both ends, and unclear or backward ones are named', asy
   expectTexts('3 Jan 2027 is before the first day');
   await type('Last day', 'March 1st');
   await tap('Show checklists');
-  expectTexts('28 Feb 2027 to 1 Mar 2027');
+  expectTexts('28 Feb to 1 Mar 2027');
   expect(daysShown()).toEqual(['1 Mar', '28 Feb']);
 });

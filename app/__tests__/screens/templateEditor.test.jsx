@@ -106,6 +106,7 @@ test('edits that cancel out, an undone removal among them, make no version', asy
   await choose('Answer type', 'Text');
   await choose('Answer type', 'Number');
   await tap('Remove question');
+  await openQuestion(2);
   await tap('Undo');
   await tap('Save');
   expectTexts('No changes. It stays version 1.', 'Version 1 · 4 questions');
@@ -122,6 +123,14 @@ test('the preview judges trial answers by the unsaved limits, and Back returns t
   await tap('Back');
   expect(screen.getByLabelText('Max')).toHaveDisplayValue('50');
   expect(screen.queryByText('Leave without saving?')).toBeNull();
+});
+
+test('a double tap on Add question adds one', async () => {
+  await openTemplates(site);
+  await tap('New template');
+  await tap('Add question');
+  await tap('Add question');
+  expectTexts('1 question', 'Question 1');
 });
 
 test('a name that another template has is pointed out', async () => {

@@ -19,7 +19,7 @@ function QuestionNames({ heading, questions, whole }) {
 }
 
 export default function VersionOffer({ draftId, version, newest, onKeep, onStart }) {
-  const { kept, again, added, dropped } = useCarryOver(draftId, version, newest);
+  const { kept, again, added, dropped, unsettled } = useCarryOver(draftId, version, newest);
   const [whole, setWhole] = useState(false);
   const hasMore = !whole && [again, added, dropped].some(({ length }) => length > NAMED_AT_FIRST);
   return (
@@ -37,9 +37,19 @@ export default function VersionOffer({ draftId, version, newest, onKeep, onStart
       <QuestionNames heading="New" questions={added} whole={whole} />
       <QuestionNames heading="No longer asked" questions={dropped} whole={whole} />
       {hasMore && <BigButton small look="plain" label="Name them all" onPress={() => setWhole(true)} />}
+      {unsettled && (
+        <Words kind="label" tone="caution">
+          {"To start it, first choose between the two devices' answers."}
+        </Words>
+      )}
       <ButtonRow>
         <BigButton look="plain" label={`Keep version ${version.version}`} onPress={onKeep} />
-        <BigButton look="tinted" label={`Start version ${newest.version}`} onPress={onStart} />
+        <BigButton
+          look="tinted"
+          label={`Start version ${newest.version}`}
+          disabled={unsettled}
+          onPress={onStart}
+        />
       </ButtonRow>
     </Panel>
   );
