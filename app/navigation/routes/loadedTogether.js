@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../lazyScreen';
 
 /**
  * Gives each route the screen of its name from one lazy file. The web build puts whatever two lazy files
@@ -7,5 +7,5 @@ import { lazy } from 'react';
 export const loadedTogether = (load, routes) =>
   routes.map((route) => ({
     ...route,
-    component: lazy(async () => ({ default: (await load())[route.name] })),
+    component: lazyScreen(async () => ({ default: (await load())[route.name] })),
   }));
