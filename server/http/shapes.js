@@ -11,6 +11,7 @@ export const textUpTo = (maxLength) => ({ type: 'string', maxLength });
 export const text = textUpTo(LIMITS.text);
 export const code = textUpTo(LIMITS.code);
 export const id = code;
+export const uuid = { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' };
 export const serial = { type: 'integer', minimum: 0, maximum: LARGEST_INTEGER };
 export const oneOf = (values) => ({ type: 'string', enum: values });
 export const nullable = (shape) => ({ ...shape, nullable: true });

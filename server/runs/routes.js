@@ -2,11 +2,11 @@ import { Refusal } from '../../rules/refusals.js';
 import { may, mayReadRun } from '../../rules/roles.js';
 import { discardMove, reviewMove, saveMove, submitMove } from '../../rules/runMoves.js';
 import { route } from '../http/access.js';
-import { id, idInPath, noContent, nullable, object, page, pageQuery, serial } from '../http/shapes.js';
+import { id, idInPath, noContent, nullable, object, page, pageQuery, serial, uuid } from '../http/shapes.js';
 import { siteDay } from '../siteDays.js';
 import { createRun, moveRun, readRun } from './actions.js';
 import { listRuns } from './queries.js';
-import { RUN, answers, runId, runStatus, siteDate } from './shapes.js';
+import { RUN, answers, runStatus, siteDate } from './shapes.js';
 
 const revision = serial;
 const epoch = id;
@@ -44,7 +44,7 @@ export async function runRoutes(app, { timeZone }) {
   app.post(
     '/runs',
     route('fillChecklists', 'Create a draft under an id that the device made. A repeat changes nothing.', {
-      body: object({ id: runId, templateId: id, templateVersion: serial }, { indentId, answers }),
+      body: object({ id: uuid, templateId: id, templateVersion: serial }, { indentId, answers }),
       response: { 200: RUN, 201: RUN },
     }),
     async (request, reply) => {

@@ -2,8 +2,6 @@ import { LIMITS } from '../../rules/limits.js';
 import { id, integer, nullable, object, oneOf, serial, string, time } from '../http/shapes.js';
 import { LISTED_STATUSES } from './queries.js';
 
-export const runId = { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' };
-
 export const runStatus = oneOf(LISTED_STATUSES);
 
 export const siteDate = { type: 'string', format: 'date', pattern: '^[12]' };

@@ -17,6 +17,7 @@ import {
   serial,
   string,
   text,
+  uuid,
 } from '../http/shapes.js';
 import { changeTemplate, createTemplateOnce } from './actions.js';
 import { findVersion, listTemplates } from './queries.js';
@@ -62,7 +63,7 @@ export async function templateRoutes(app) {
       'administer',
       'Add a template, as version 1. A `clientId` becomes its id, and makes a repeat safe.',
       {
-        body: object(CONTENT, { active: boolean, clientId: { type: 'string', format: 'uuid' } }),
+        body: object(CONTENT, { active: boolean, clientId: uuid }),
         response: { 200: TEMPLATE, 201: TEMPLATE },
       },
     ),
