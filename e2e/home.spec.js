@@ -55,3 +55,16 @@ test("a supervisor's Home counts the whole team and each member", async ({
   await expect(member).toHaveText('Picker One0In picking1In draft1Picked0Submitted');
   await expectAccessible(handheld.page, 'home-supervisor');
 });
+
+test('each indent tile opens its own list, and the keyboard cannot reach Home behind it', async ({
+  handheld,
+  picker,
+}) => {
+  await handheld.signIn(picker);
+  for (const list of ['Picked', 'In picking', 'Ready']) {
+    await handheld.tab('Home').click();
+    await handheld.tap(new RegExp(`^0 ${list}`));
+    await expect(handheld.tab(list)).toHaveAttribute('aria-selected', 'true');
+  }
+  await handheld.seesNo('Completed today');
+});
