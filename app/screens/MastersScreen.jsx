@@ -1,11 +1,12 @@
 import BigButton from '../components/common/BigButton';
+import LinkCard from '../components/common/LinkCard';
 import ListTabs from '../components/common/ListTabs';
 import PagedList from '../components/common/PagedList';
 import RefreshButton from '../components/common/RefreshButton';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SearchBox from '../components/common/SearchBox';
+import StatusPill from '../components/common/StatusPill';
 import TitleBar from '../components/common/TitleBar';
-import MasterCard from '../components/masters/MasterCard';
 import { useMasterList } from '../hooks/useMasters';
 import { MASTER_KINDS, masterKind } from '../utils/masterKinds';
 import { capitalised } from '../utils/wording';
@@ -43,7 +44,14 @@ function MasterList({ kind }) {
         key={list.asked}
         read={list.read}
         empty={list.asked ? NO_MATCHES : noneYet}
-        renderItem={({ item }) => <MasterCard kind={kind} record={item} onOpen={() => list.edit(item.id)} />}
+        renderItem={({ item }) => (
+          <LinkCard
+            title={kind.titleOf(item)}
+            detail={kind.detailOf(item)}
+            after={!item.active && <StatusPill text="Inactive" />}
+            onPress={() => list.edit(item.id)}
+          />
+        )}
       />
     </ScreenFrame>
   );

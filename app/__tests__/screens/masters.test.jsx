@@ -52,7 +52,7 @@ describe('items and locations', () => {
   test('blank and overlong values are named beside their fields, and nothing is sent', async () => {
     await open('Items', 'New item');
     await save({ Code: 'X'.repeat(65), Description: '  ' });
-    ['Must be 64 characters or fewer', 'Required', 'Check: Code, Description'].forEach(sees);
+    ['Must be 64 characters or fewer', 'Required', 'Code: Must be 64 characters or fewer'].forEach(sees);
     expect(site.calls).not.toContain('createItem');
   });
 

@@ -1,21 +1,13 @@
 import { useProgress } from '../../hooks/useProgress';
-import { countInFigures } from '../../utils/homeCounts';
 import CardList, { Spaced } from '../common/CardList';
 import Notice from '../common/Notice';
 import RefreshButton from '../common/RefreshButton';
 import StaleNotice from '../common/StaleNotice';
-import Words from '../common/Words';
+import CountTile, { TileRow } from './CountTile';
 import DraftsTile from './DraftsTile';
 import Greeting from './Greeting';
 import MemberCard from './MemberCard';
 import SectionTitle from './SectionTitle';
-import Tile, { TileRow } from './Tile';
-
-const CountTile = ({ count, ...tile }) => (
-  <Tile {...tile}>
-    <Words kind="display">{countInFigures(count)}</Words>
-  </Tile>
-);
 
 /** The tiles stay whatever became of the read, since drafts and their Resume need no server. */
 function FailedRead({ read: { failure, savedAt } }) {

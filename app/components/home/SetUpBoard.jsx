@@ -1,42 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
+import LinkCard from '../common/LinkCard';
 import ScrollBody from '../common/ScrollBody';
-import Words from '../common/Words';
+import Badge from './Badge';
 import Greeting from './Greeting';
 import SectionTitle from './SectionTitle';
-import Tile, { TileRow } from './Tile';
 
-function SetUpTile({ title, tab = 'Masters', show, ...tile }) {
-  const navigation = useNavigation();
-  return (
-    <Tile onPress={() => navigation.navigate(tab, show && { show })} {...tile}>
-      <Words kind="strong">{title}</Words>
-    </Tile>
-  );
-}
+const master = (show) => ['Masters', { show }];
+
+const STEPS = [
+  ['Users', 'Accounts, roles and passwords', 'people-outline', master('users')],
+  ['Templates', 'The questions of checklists', 'document-text-outline', ['Templates']],
+  ['Items', 'What an indent can ask for', 'cube-outline', master('items')],
+  ['Locations', 'Where items are picked from', 'location-outline', master('locations')],
+];
 
 export default function SetUpBoard() {
+  const navigation = useNavigation();
   return (
     <ScrollBody>
       <Greeting />
       <SectionTitle title="Set up the site" />
-      <TileRow>
-        <SetUpTile title="Users" show="users" icon="people-outline" caption="Accounts, roles and passwords" />
-        <SetUpTile
-          title="Templates"
-          tab="Templates"
-          icon="clipboard-outline"
-          caption="The questions of each checklist"
+      {STEPS.map(([title, detail, icon, target]) => (
+        <LinkCard
+          key={title}
+          title={title}
+          detail={detail}
+          before={<Badge icon={icon} />}
+          onPress={() => navigation.navigate(...target)}
         />
-      </TileRow>
-      <TileRow>
-        <SetUpTile title="Items" show="items" icon="cube-outline" caption="What an indent can ask for" />
-        <SetUpTile
-          title="Locations"
-          show="locations"
-          icon="location-outline"
-          caption="Where items are picked from"
-        />
-      </TileRow>
+      ))}
     </ScrollBody>
   );
 }

@@ -16,7 +16,7 @@ import MasterStatus from './MasterStatus';
 export default function MasterForm({ header, kind, record }) {
   const form = useMasterForm(kind, record);
   const inputs = useRef({});
-  const faulty = form.fields.filter((field) => field.problem).map((field) => field.label);
+  const faulty = form.fields.find((field) => field.problem);
 
   const dock = (
     <>
@@ -24,7 +24,7 @@ export default function MasterForm({ header, kind, record }) {
         <Notice tone="danger" title={form.failure.message} text="What you typed is still here." />
       )}
       {/* With the keyboard up, the field itself may be out of sight. */}
-      <Caption problem={faulty.length > 0 && `Check: ${faulty.join(', ')}`} />
+      <Caption problem={faulty && `${faulty.label}: ${faulty.problem}`} />
       <BigButton label="Save" busy={form.busy} onPress={form.save} />
     </>
   );
@@ -32,6 +32,7 @@ export default function MasterForm({ header, kind, record }) {
   return (
     <ScreenFrame header={header} dock={dock}>
       <ScrollBody>
+        {record && <MasterStatus kind={kind} record={record} />}
         <Panel style={styles.fields}>
           {form.fields.map((field, position) => {
             const next = form.fields.slice(position + 1).find(({ type }) => type !== 'choice');
@@ -47,7 +48,6 @@ export default function MasterForm({ header, kind, record }) {
             );
           })}
         </Panel>
-        {record && <MasterStatus kind={kind} record={record} />}
       </ScrollBody>
       {form.warning && (
         <ConfirmDialog

@@ -1,30 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/tokens';
 import { useMasterStatus } from '../../hooks/useMasterStatus';
-import Across, { FILL } from '../common/Across';
+import Across from '../common/Across';
 import BigButton from '../common/BigButton';
 import Caption from '../common/Caption';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Panel from '../common/Panel';
 import StatusPill from '../common/StatusPill';
-import Words from '../common/Words';
 
 export default function MasterStatus({ kind, record }) {
   const status = useMasterStatus(kind, record);
   return (
-    <Panel>
-      <Across>
-        <Words kind="label" style={FILL}>
-          Status
-        </Words>
+    <Panel style={styles.panel}>
+      <Across wrap style={styles.row}>
         {record.active ? <StatusPill tone="good" text="Active" /> : <StatusPill text="Inactive" />}
+        <BigButton
+          small
+          look={record.active ? 'plain' : 'tinted'}
+          label={record.active ? 'Deactivate' : 'Reactivate'}
+          busy={status.busy}
+          style={styles.button}
+          onPress={record.active ? status.ask : status.reactivate}
+        />
       </Across>
       <Caption problem={status.failure?.message} hint={!record.active && kind.onceDeactivated} />
-      <BigButton
-        small
-        look={record.active ? 'danger' : 'tinted'}
-        label={record.active ? 'Deactivate' : 'Reactivate'}
-        busy={status.busy}
-        onPress={record.active ? status.ask : status.reactivate}
-      />
       {status.asking && (
         <ConfirmDialog
           title={`Deactivate ${kind.titleOf(record)}?`}
@@ -36,3 +35,9 @@ export default function MasterStatus({ kind, record }) {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: GAP.tight },
+  row: { justifyContent: 'space-between' },
+  button: { minWidth: 136 },
+});
