@@ -5,7 +5,7 @@ export async function writeServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,webmanifest}'],
     globIgnores: [],
     swDest: join(folder, 'service-worker.js'),
     navigateFallback: 'index.html',
