@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { entryFor } from '../../rules/answers';
 import { clashChoices, inputFor } from '../../rules/draft';
@@ -29,7 +30,7 @@ export function useDraftAnswer(draftId, question) {
     input,
     value,
     choices,
-    onInput: (next) => drafts.answer(draftId, question, next),
+    onInput: useCallback((next) => drafts.answer(draftId, question, next), [drafts, draftId, question]),
     onChoose: (chosen) => drafts.choose(draftId, question.id, chosen),
   };
 }

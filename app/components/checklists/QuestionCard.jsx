@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { answerProblem, isAnswered, rangeInWords } from '../../../rules/answers';
 import { LIMITS, characterCount } from '../../../rules/limits';
@@ -18,6 +19,7 @@ export default function QuestionCard({ question, number, input, value, pointedAt
   const missing = pointedAt && question.required && !isAnswered(value);
   const problem = missing ? 'Required' : answerProblem(question, value);
   const range = rangeInWords(question);
+  const clear = useCallback(() => onInput(undefined), [onInput]);
   const caption = <Caption problem={problem} hint={range && capitalised(range)} style={styles.caption} />;
 
   return (
@@ -40,7 +42,7 @@ export default function QuestionCard({ question, number, input, value, pointedAt
           icon="close-circle-outline"
           label={`Clear answer ${number}`}
           style={styles.clear}
-          onPress={() => onInput(undefined)}
+          onPress={clear}
         />
       )}
     </Panel>

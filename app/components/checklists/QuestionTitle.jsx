@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import Words from '../common/Words';
 
-export default function QuestionTitle({ question, number, style }) {
+function QuestionTitle({ question, number, style }) {
   return (
     <Words kind="strong" style={style}>
       {`${number}. ${question.text}`}
@@ -12,3 +13,5 @@ export default function QuestionTitle({ question, number, style }) {
     </Words>
   );
 }
+
+export default memo(QuestionTitle);

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TARGET } from '../../constants/tokens';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
-export default function GlyphButton({ icon, label, quiet, style, ...button }) {
+function GlyphButton({ icon, label, quiet, style, ...button }) {
   const { ink, quietInk } = usePalette();
   return (
     <Tappable
@@ -16,6 +17,8 @@ export default function GlyphButton({ icon, label, quiet, style, ...button }) {
     </Tappable>
   );
 }
+
+export default memo(GlyphButton);
 
 const styles = StyleSheet.create({
   button: { width: TARGET.least, height: TARGET.least, alignItems: 'center', justifyContent: 'center' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { CORNER, GAP, TARGET } from '../../constants/tokens';
 import { stylesFor, usePalette } from '../../hooks/usePalette';
@@ -6,33 +7,36 @@ import Glyph from './Glyph';
 import Tappable from './Tappable';
 import Words from './Words';
 
-/** A few large buttons, of which at most one is chosen. Each option is `{value, label, detail?}`. */
-export default function OptionButtons({ label, options, value, onChange }) {
+const Option = memo(function Option({ option: { value, label, detail }, chosen, onChoose }) {
   const styles = useStyles();
   const { onAccent } = usePalette();
   return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={detail ? `${label}, ${detail}` : label}
+      style={[styles.option, chosen && styles.chosen]}
+      onPress={() => !chosen && onChoose(value)}
+    >
+      <Across style={styles.words}>
+        {chosen && <Glyph name="checkmark" color={onAccent} />}
+        <Words kind="strong" tone={chosen ? 'onAccent' : 'plain'} style={styles.label}>
+          {label}
+        </Words>
+      </Across>
+      {detail && <Words kind="detail">{detail}</Words>}
+    </Tappable>
+  );
+});
+
+/** A few large buttons, of which at most one is chosen. Each option is `{value, label, detail?}`. */
+export default function OptionButtons({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option, position) => {
-        const chosen = option.value === value;
-        return (
-          <Tappable
-            key={position}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={option.detail ? `${option.label}, ${option.detail}` : option.label}
-            style={[styles.option, chosen && styles.chosen]}
-            onPress={() => !chosen && onChange(option.value)}
-          >
-            <Across style={styles.words}>
-              {chosen && <Glyph name="checkmark" color={onAccent} />}
-              <Words kind="strong" tone={chosen ? 'onAccent' : 'plain'} style={styles.label}>
-                {option.label}
-              </Words>
-            </Across>
-            {option.detail && <Words kind="detail">{option.detail}</Words>}
-          </Tappable>
-        );
-      })}
+      {options.map((option, position) => (
+        <Option key={position} option={option} chosen={option.value === value} onChoose={onChange} />
+      ))}
     </View>
   );
 }
@@ -48,6 +52,7 @@ const useStyles = stylesFor((palette) => ({
     borderWidth: 1,
     borderRadius: CORNER.control,
     borderColor: palette.hairline,
+    userSelect: 'none',
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.accent },
   words: { maxWidth: '100%' },

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '../../constants/tokens';
 import { usePalette } from '../../hooks/usePalette';
 import Glyph from './Glyph';
 import Words from './Words';
 
-export default function StatusPill({ text, tone = 'neutral', icon, floating }) {
+function StatusPill({ text, tone = 'neutral', icon, floating }) {
   const { tint, edge, ink } = usePalette().tones[tone];
   return (
     <View style={[styles.pill, floating && styles.floating, { backgroundColor: tint, borderColor: edge }]}>
@@ -15,6 +16,8 @@ export default function StatusPill({ text, tone = 'neutral', icon, floating }) {
     </View>
   );
 }
+
+export default memo(StatusPill);
 
 const styles = StyleSheet.create({
   pill: {

@@ -3,12 +3,16 @@ import { TextInput } from 'react-native-paper';
 import { CORNER, GAP, TARGET, TYPE_SCALE } from '../../constants/tokens';
 import { stylesFor } from '../../hooks/usePalette';
 
+// Paper would animate its floating label, which we don't use, after every keystroke.
+const STILL = { animation: { scale: 0 } };
+
 /** Paper's input. `label` is its accessible name only; TextField adds a visible one. */
 export default function TextBox({ label, invalid, style, ...input }) {
   const styles = useStyles();
   return (
     <TextInput
       mode="outlined"
+      theme={STILL}
       aria-label={label}
       aria-invalid={Boolean(invalid)}
       error={Boolean(invalid)}
