@@ -18,7 +18,9 @@ export function useIndentEditor(opened, onFault) {
   const navigation = useNavigation();
   const saving = useIndentSaving(opened);
   const [initialValues] = useState(() => formOf(opened));
-  const form = useFormik({ initialValues, validate: formProblems });
+  // Problems show only from a save that they stopped until the next that succeeds.
+  const [stopped, setStopped] = useState(false);
+  const form = useFormik({ initialValues, validate: formProblems, validateOnChange: stopped });
   const { values } = form;
   const [savedValues, setSavedValues] = useState(values);
   const [lastTried, setLastTried] = useState(null);
@@ -31,21 +33,27 @@ export function useIndentEditor(opened, onFault) {
   async function send(step) {
     const stored = await saving.store(draftOf(values));
     setSavedValues(values);
+    setStopped(false);
     if (step === 'save') return announce('Draft saved');
     await saving.release(stored);
     announce(`${stored.number} released`);
     leaveFor('ready');
   }
 
+  function stopAt(problems) {
+    setStopped(true);
+    form.setErrors(problems);
+    onFault(problems);
+  }
+
   const submit = useAction(async (step) => {
     setLastTried(step);
     const problems = await form.validateForm();
-    if (hasAny(problems)) return onFault(problems);
+    if (hasAny(problems)) return stopAt(problems);
     await send(step).catch((failure) => {
       const refused = refusedFields(failure, values);
       if (!hasAny(refused)) throw failure;
-      form.setErrors(refused);
-      onFault(refused);
+      stopAt(refused);
     });
   });
 
@@ -53,9 +61,9 @@ export function useIndentEditor(opened, onFault) {
     saved: saving.saved,
     values,
     unsaved: values !== savedValues,
-    problems: lastTried ? form.errors : {},
+    problems: form.errors,
     set: form.setFieldValue,
-    templates: useSelector(selectActiveTemplates) ?? [],
+    templates: useSelector(selectActiveTemplates),
     lines: useEditorLines(form),
     /** The step under way: "save" or "release". */
     busyWith: submit.busy && lastTried,

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { isResolved } from '../../rules/lines';
 import CardList from '../components/common/CardList';
 import ReadStatus from '../components/common/ReadStatus';
@@ -19,6 +19,8 @@ function Indent({ id, foundLineId }) {
   const picking = usePicking(id);
   const { indent, lines, read } = picking;
   const list = useRef(null);
+  const onEdit = picking.pickable && picking.edit;
+  const renderLine = useCallback(({ item }) => <LineCard line={item} onEdit={onEdit} />, [onEdit]);
 
   function scrollTo(isWanted) {
     const index = lines.findIndex(isWanted);
@@ -49,7 +51,7 @@ function Indent({ id, foundLineId }) {
         ref={list}
         read={read}
         data={lines}
-        renderItem={({ item }) => <LineCard line={item} onEdit={picking.pickable && picking.edit} />}
+        renderItem={renderLine}
         above={<IndentNotices picking={picking} />}
         onLoad={() => scrollTo((line, index) => index >= LINES_IN_VIEW && line.id === foundLineId)}
       />

@@ -10,7 +10,14 @@ export const formOf = ({ number, destination, priority, checklistTemplateId, lin
   destination,
   priority,
   checklistTemplateId,
-  lines: lines.map((line) => ({ ...line, requestedQty: String(line.requestedQty) })),
+  lines: lines.map(({ id, itemId, itemCode, itemDescription, locationCode, requestedQty }) => ({
+    id,
+    itemId,
+    itemCode,
+    itemDescription,
+    locationCode,
+    requestedQty: String(requestedQty),
+  })),
 });
 
 export const draftOf = ({ lines, ...header }) => ({

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { LIMITS } from '../../../rules/limits';
 import { useIndentEditor } from '../../hooks/useIndentEditor';
 import { assigneeInWords } from '../../utils/pickingWording';
@@ -22,17 +22,31 @@ export default function EditorForm({ opened }) {
   const list = useRef(null);
   const editor = useIndentEditor(opened, showFirstFault);
   const { saved, values, problems, lines, failure } = editor;
-  const isFull = values.lines.length >= LIMITS.lines;
+  const { lines: rows, ...header } = values;
+  const isFull = rows.length >= LIMITS.lines;
+
+  const renderLine = useCallback(
+    ({ item, index }) => (
+      <EditorLine
+        key={item.id}
+        line={item}
+        number={index + 1}
+        problems={problems[item.id]}
+        actions={lines.actions}
+      />
+    ),
+    [problems, lines.actions],
+  );
 
   function showFirstFault(faults) {
-    const index = values.lines.findIndex(({ id }) => id === Object.keys(faults)[0]);
+    const index = rows.findIndex(({ id }) => id === Object.keys(faults)[0]);
     if (index < 0) list.current?.scrollToTop();
     else list.current?.scrollToIndex({ index, animated: false });
   }
 
   function choose(row) {
     lines.choose(row);
-    if (lines.lookup.lineId === values.lines.at(-1)?.id) list.current.scrollToEnd({ animated: false });
+    if (lines.lookup.lineId === rows.at(-1)?.id) list.current.scrollToEnd({ animated: false });
   }
 
   return (
@@ -40,7 +54,7 @@ export default function EditorForm({ opened }) {
       header={
         <TitleBar
           title={saved ? 'Draft indent' : 'New indent'}
-          subtitle={dotted(counted(values.lines.length, 'line'), saved && assigneeInWords(saved))}
+          subtitle={dotted(counted(rows.length, 'line'), saved && assigneeInWords(saved))}
         >
           {editor.unsaved && <StatusPill tone="caution" text="Not saved" />}
         </TitleBar>
@@ -63,19 +77,16 @@ export default function EditorForm({ opened }) {
     >
       <CardList
         ref={list}
-        data={values.lines}
-        renderItem={({ item, index }) => (
-          <EditorLine
-            key={item.id}
-            line={item}
-            number={index + 1}
-            problems={problems[item.id]}
-            actions={lines.actions}
-          />
-        )}
+        data={rows}
+        renderItem={renderLine}
         above={
           <Spaced>
-            <EditorHeaderFields editor={editor} />
+            <EditorHeaderFields
+              {...header}
+              problems={problems}
+              set={editor.set}
+              templates={editor.templates}
+            />
             {saved && <SupervisorActions indent={saved} onChanged={editor.onSupervised} />}
           </Spaced>
         }

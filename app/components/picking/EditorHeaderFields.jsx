@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { PRIORITIES } from '../../../rules/indents';
 import { PRIORITY_PILLS } from '../../utils/pickingWording';
 import ChoiceBox from '../common/ChoiceBox';
@@ -13,7 +14,7 @@ function checklistOptions(templates, chosenId) {
   return isGone ? [...options, { value: chosenId, label: 'A deactivated checklist' }] : options;
 }
 
-export default function EditorHeaderFields({ editor: { values, problems, set, templates } }) {
+function EditorHeaderFields({ problems, set, templates, ...values }) {
   const typed = (name) => ({
     value: values[name],
     problem: problems[name],
@@ -41,10 +42,12 @@ export default function EditorHeaderFields({ editor: { values, problems, set, te
         <ChoiceBox
           label="Checklist after picking"
           placeholder="None"
-          options={checklistOptions(templates, values.checklistTemplateId)}
+          options={checklistOptions(templates ?? [], values.checklistTemplateId)}
           {...chosen('checklistTemplateId')}
         />
       </Labelled>
     </Panel>
   );
 }
+
+export default memo(EditorHeaderFields);
