@@ -24,7 +24,8 @@ export function useIndentEditor(opened, onFault) {
   const { values } = form;
   const [savedValues, setSavedValues] = useState(values);
   const [lastTried, setLastTried] = useState(null);
-  const guard = useLeaveGuard(values !== savedValues);
+  const unsaved = values !== savedValues;
+  const guard = useLeaveGuard(unsaved);
   useWorkRefresh();
 
   const leaveFor = (show) =>
@@ -51,6 +52,9 @@ export function useIndentEditor(opened, onFault) {
     const problems = await form.validateForm();
     if (hasAny(problems)) return stopAt(problems);
     await send(step).catch((failure) => {
+      // It is no longer a draft, perhaps by a Release whose reply was lost, and there are no edits to keep.
+      if (failure.code === 'wrong_status' && !unsaved)
+        return navigation.replace('Indent', { id: saving.saved.id });
       const refused = refusedFields(failure, values);
       if (!hasAny(refused)) throw failure;
       stopAt(refused);
@@ -60,7 +64,7 @@ export function useIndentEditor(opened, onFault) {
   return {
     saved: saving.saved,
     values,
-    unsaved: values !== savedValues,
+    unsaved,
     problems: form.errors,
     set: form.setFieldValue,
     templates: useSelector(selectActiveTemplates),

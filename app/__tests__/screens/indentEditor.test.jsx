@@ -82,6 +82,22 @@ test('a save whose reply is lost keeps what was typed, and the next try makes no
   expect(stored()).toMatchObject([{ status: 'ready', lines: [{ requestedQty: 7 }] }]);
 });
 
+test('Release tapped again after a lost reply shows that the indent is ready', async () => {
+  await writeIndent();
+  site.loseNextReply('releaseIndent');
+  await tap('Release');
+  await tap('Release');
+  expect(screen.getByText('Start picking')).toBeOnTheScreen();
+});
+
+test('edits to a draft that was released elsewhere stay on screen, with the refusal', async () => {
+  site.supervisor.releaseIndent((await openDraft()).id);
+  await type('Destination', 'Dock 9');
+  await tap('Save draft');
+  expect(screen.getByText('That is no longer possible for this indent')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Destination')).toHaveDisplayValue('Dock 9');
+});
+
 test('an item deactivated since the draft was saved is marked on its line', async () => {
   await openDraft();
   site.admin.updateItem(site.bolt.id, { active: false });
