@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { choose, pass, renderApp, tap, type } from '../../test-utils/renderApp';
+import { fillComplete, submit } from '../../test-utils/checklistSteps';
+import { pass, renderApp, tap, type } from '../../test-utils/renderApp';
 import { COMPLETE, QUESTIONS, sampleSite } from '../../test-utils/samples';
 import { expectTexts } from '../../test-utils/templateEditor';
 
@@ -23,9 +24,7 @@ async function fillOffline() {
   await tap('Checklists', 'tab');
   await tap('New checklist');
   await tap(/^Forklift check/);
-  await tap('Yes', 'radio');
-  await type('Battery charge (required)', '80');
-  await choose('Which truck? (required)', 'FL-01');
+  await fillComplete();
 }
 
 const draftElsewhere = (answers) =>
@@ -43,8 +42,7 @@ async function reconnect() {
 
 async function reviewAndSubmit() {
   await tap('Review');
-  await tap('Submit');
-  await tap('Submit checklist');
+  await submit();
 }
 
 test('a draft that first reaches the server after its option was removed submits as version 1', async () => {

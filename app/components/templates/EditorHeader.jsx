@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/tokens';
 import { LONG_TEMPLATE } from '../../utils/templateForm';
 import { counted, dotted } from '../../utils/wording';
 import Across, { FILL } from '../common/Across';
@@ -34,9 +35,16 @@ export default function EditorHeader({ editor }) {
       subtitle={version ? dotted(`Version ${version}`, unsaved && 'edited') : counted(count, 'question')}
     >
       {count >= LONG_TEMPLATE && (
-        <GlyphButton icon="search" label="Find a question" onPress={() => editor.seek('')} />
+        <GlyphButton
+          style={styles.find}
+          icon="search"
+          label="Find a question"
+          onPress={() => editor.seek('')}
+        />
       )}
       {count > 0 && <BigButton small look="tinted" label="Preview" onPress={editor.preview} />}
     </TitleBar>
   );
 }
+
+const styles = StyleSheet.create({ find: { marginHorizontal: -GAP.tight } });
