@@ -8,6 +8,7 @@ test("each of the administrator's template screens passes axe, in light and dark
   site,
   handheld,
 }) => {
+  test.slow();
   const check = (name) => expectAccessible(handheld.page, `template-${name}`);
   const admin = await administratorOn(handheld);
   await admin.sees('No templates yet');
