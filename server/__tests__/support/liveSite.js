@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { caller } from './caller.js';
 import { PASSWORD, sampleMakers } from './samples.js';
 import { scratchStorage } from './scratchStorage.js';
-import { runCli, startServer } from './serverProcess.js';
+import { COMMAND, runCli, startServer } from './serverProcess.js';
 
 export { COMPLETE, PASSWORD, QUESTIONS } from './samples.js';
 
@@ -12,7 +12,7 @@ export { COMPLETE, PASSWORD, QUESTIONS } from './samples.js';
  * PostgreSQL if TEST_DATABASE_URL is set, unless `postgres` is false. `settings` are environment variables.
  * Callers stay good across `stop` and `start`, which keeps the port. `close` removes everything.
  */
-export async function openSite(settings = {}, { postgres } = {}) {
+export async function openSite(settings = {}, { postgres, script = COMMAND } = {}) {
   const storage = await scratchStorage({ postgres });
   const env = { ...storage.env, ADMIN_PASSWORD: PASSWORD, ...settings };
 
@@ -23,12 +23,12 @@ export async function openSite(settings = {}, { postgres } = {}) {
 
     /** Runs the command with this site's settings, and gives what it printed. */
     run(...args) {
-      const { status, stdout, stderr } = runCli(args, env);
+      const { status, stdout, stderr } = runCli(args, env, script);
       assert.equal(status, 0, stderr);
       return stdout;
     },
 
-    async start(command) {
+    async start(command = [process.execPath, script, 'serve']) {
       site.server = await startServer(env, command);
       site.url = site.server.url;
       site.nobody = caller(site.url);
