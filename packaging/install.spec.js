@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, readdirSync } from 'node:fs';
+import { mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect } from '@playwright/test';
@@ -55,7 +55,7 @@ for (const [name, makeSource] of Object.entries(SOURCES)) {
       const cwd = scratch.path('site');
       mkdirSync(cwd);
       const env = { ...process.env, ...(await offerBuiltDriver(scratch)) };
-      await scratch.run('npm', ['init', '--yes'], { cwd });
+      writeFileSync(join(cwd, 'package.json'), '{"allowScripts": {"better-sqlite3": true}}');
       await scratch.run('npm', ['install', '--prefer-offline', await makeSource(scratch)], { cwd, env });
       const site = await openSite({}, { script: join(cwd, 'node_modules/.bin/warehouse-picking') });
       await provide(site);
