@@ -99,6 +99,18 @@ describe('writes that wait together', () => {
     expect(modes).toEqual([0o600, 0o600, 0o600]);
   });
 
+  test('commits a write even though others keep arriving behind it', async () => {
+    const write = (id) => engine.write((db) => addEpoch(db, id));
+    let isCommitted = false;
+    const writes = [write('first').then(() => (isCommitted = true))];
+    while (!isCommitted && writes.length < 1000) {
+      writes.push(write(`later ${writes.length}`));
+      await new Promise(setImmediate);
+    }
+    await Promise.all(writes);
+    expect(writes.length).toBeLessThan(100);
+  });
+
   test('acknowledges exactly the writes that it kept when it fills up in the middle of a group', async () => {
     await pragma(`max_page_count = ${await pragma('page_count')}`);
     const ids = ['a', 'b'.repeat(100_000), 'c'];

@@ -1,3 +1,5 @@
+const ENOUGH_FOR_A_GROUP = 64;
+
 /**
  * Gives `write(work)`. Writes that are waiting run one after another in one transaction and share its
  * commit, since the wait for the disk costs far more than a write does. Each has a savepoint, so a
@@ -54,8 +56,15 @@ export function groupCommit(sqlite, db) {
     }
   }
 
+  /** Takes in the requests that have already arrived, for as long as they bring more writes. No timer is set. */
+  function gather(seen) {
+    const isGrowing = waiting.length > seen && waiting.length < ENOUGH_FOR_A_GROUP;
+    if (isGrowing) setImmediate(gather, waiting.length);
+    else flush();
+  }
+
   return (work) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
+      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(gather, 0);
     });
 }
