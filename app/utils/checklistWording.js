@@ -40,12 +40,12 @@ export function mergeInWords({ added, changed, clashes }) {
     .join(' ');
 }
 
-function draftPill(draft, verdict, hasNewer) {
+function draftPill(draft, ready, hasNewer) {
   if (draft.ended) return { tone: 'danger', text: 'Not sent' };
   if (draft.refusal) return { tone: 'danger', text: 'Refused' };
   if (hasClashes(draft)) return { tone: 'caution', text: 'Needs your choice' };
   if (isPendingSync(draft)) return NOT_SYNCED;
-  if (isReviewed(draft) && verdict?.complete) return { tone: 'good', text: 'Ready to submit' };
+  if (ready) return { tone: 'good', text: 'Ready to submit' };
   return hasNewer ? { text: 'Newer version' } : null;
 }
 
@@ -54,6 +54,7 @@ export function summariseDraft(draft, version, newest) {
   const verdict = version && judgeAnswers(version.questions, draft.answers);
   const answered = verdict?.answered ?? Object.values(draft.answers).filter(isAnswered).length;
   const total = version?.questions.length ?? draft.base?.questionCount ?? answered;
+  const ready = isReviewed(draft) && verdict?.complete;
   const hasNewer = newest?.version > draft.templateVersion;
   return {
     id: draft.id,
@@ -61,12 +62,12 @@ export function summariseDraft(draft, version, newest) {
     name: draft.templateName,
     answered,
     total,
-    pill: draftPill(draft, verdict, hasNewer),
+    pill: draftPill(draft, ready, hasNewer),
     detail: dotted(
       hasNewer && `Version ${draft.templateVersion}`,
       draft.indentNumber,
       progressInWords(answered, total),
-      isReviewed(draft) ? 'reviewed' : `edited ${recentMoment(draft.editedAt)}`,
+      ready ? 'reviewed' : `edited ${recentMoment(draft.editedAt)}`,
     ),
   };
 }

@@ -36,11 +36,14 @@ test('missing and invalid answers are counted, and each opens its question with 
   expect(submitButton()).toBeEnabled();
 });
 
-test('required text of spaces only is missing', async () => {
+test('required text of spaces only is missing, so the list does not call the draft reviewed', async () => {
   await startChecklist(sampleSite([{ id: 'seal', text: 'Seal', type: 'text', required: true }]));
   await type('Seal (required)', '   ');
   await tap('Review');
   expect(screen.getByText('1 missing')).toBeOnTheScreen();
+  await tap('Edit');
+  await tap('Back');
+  expect(screen.getByText(/^0 of 1 answered · edited/)).toBeOnTheScreen();
 });
 
 test('the confirmation names the checklist and the user, and a double tap on it submits once', async () => {

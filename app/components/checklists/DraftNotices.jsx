@@ -21,7 +21,7 @@ export default function DraftNotices({ draftId, version }) {
           actions={[
             { label: 'Try again', onPress: notices.retry },
             notices.linked && { label: 'Remove the indent link', onPress: notices.unlink },
-            newest && { label: 'Copy to a new draft', onPress: notices.startNewest },
+            newest && notices.clashes === 0 && { label: 'Copy to a new draft', onPress: notices.startNewest },
           ]}
         />
       )}
