@@ -68,6 +68,16 @@ test('a number is found by all of its words, and not by words from two numbers',
   expect(await numbered('order 43')).toEqual([]);
 });
 
+test('a pasted description of 250 words finds its item and its line', async () => {
+  const description = Array.from({ length: 250 }, (_, index) => String.fromCodePoint(0x4e00 + index)).join(
+    ' ',
+  );
+  const { lines } = await ready({ item: { description } });
+  const { items } = await site.supervisor.get(`/items?q=${description}`);
+  expect(idsOf(items)).toEqual([lines[0].itemId]);
+  expect(idsOf((await find(site.picker, description)).lines)).toEqual(idsOf(lines));
+});
+
 test('saving a draft rebuilds what it is found by', async () => {
   const draft = await site.draftIndent(site.supervisor, { number: 'FORMER', locations: ['FORMER-1'] });
   await site.supervisor.put(`/indents/${draft.id}`, { ...draft, number: 'LATTER', lines: [] });

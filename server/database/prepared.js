@@ -45,3 +45,6 @@ export const whereEqual = (query, values) =>
 
 /** A text column to test where the planner must not pick that column's index, on either engine. */
 export const unindexed = (column) => sql`${sql.ref(column)} || ''`;
+
+/** PostgreSQL would make a join of a condition's subquery, and it is very slow to plan many joins. */
+export const unjoined = (condition) => sql`(${condition}) is true`;

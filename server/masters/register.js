@@ -3,7 +3,7 @@ import { duplicateOf } from '../../rules/problems.js';
 import { Refusal } from '../../rules/refusals.js';
 import { searchWords } from '../../rules/search.js';
 import { onePage, pageOf, readCursor } from '../database/paging.js';
-import { insertInto, prepared, updateById, whereEqual } from '../database/prepared.js';
+import { insertInto, prepared, unjoined, updateById, whereEqual } from '../database/prepared.js';
 import { indexPhrase, phrasesWith } from '../search/tokens.js';
 
 const toRecord = (row) => row && { ...row, active: row.active === 1 };
@@ -31,11 +31,14 @@ export function register({ table, codeField, searchFields }) {
       return findBy(db, { id: record.id });
     };
 
-  const matching = (db, typed) =>
-    searchWords(typed).reduce(
-      (found, word) => found.where('phrase', 'in', phrasesWith(db, table, word)),
-      db.selectFrom(table).selectAll(),
-    );
+  function matching(db, typed) {
+    const [leading, ...others] = searchWords(typed).map((word) => phrasesWith(db, table, word));
+    const all = db.selectFrom(table).selectAll();
+    if (!leading) return all;
+    return all
+      .where('phrase', 'in', leading)
+      .where((eb) => eb.and(others.map((phrases) => unjoined(eb('phrase', 'in', phrases)))));
+  }
 
   async function get({ db }, id) {
     const record = await findBy(db, { id });

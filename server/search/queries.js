@@ -5,7 +5,7 @@ import { compareText } from '../../rules/codes.js';
 import { visibleGroups } from '../../rules/indents.js';
 import { LIMITS } from '../../rules/limits.js';
 import { SEARCH_FIELDS, searchWords } from '../../rules/search.js';
-import { unindexed, whereEqual } from '../database/prepared.js';
+import { unindexed, unjoined, whereEqual } from '../database/prepared.js';
 import { toLine, withHeader } from '../indents/queries.js';
 import { begunBy, firstBegunBy, phrasesWith } from './tokens.js';
 
@@ -48,7 +48,7 @@ async function indentsByNumber(db, group, words) {
   const found = withHeader(db.selectFrom('number_tokens as hit').crossJoin('indents'))
     .whereRef('indents.id', '=', 'hit.indentId')
     .where(firstBegunBy('hit', leading))
-    .where((eb) => eb.and(others.map((word) => eb.exists(ownTokens.where(begunBy('own', word))))));
+    .where((eb) => eb.and(others.map((word) => unjoined(eb.exists(ownTokens.where(begunBy('own', word)))))));
   return inGroup(found, 'hit', group).execute();
 }
 
@@ -88,7 +88,7 @@ async function linesBy(db, group, [leading, ...others], field) {
     .where(firstBegunBy('hit', leading.word))
     .whereRef(LINE_PHRASES[field].column, '=', 'hit.phrase')
     .whereRef('indents.id', '=', 'lines.indentId')
-    .where((eb) => eb.and(others.map((other) => has(eb, other))));
+    .where((eb) => eb.and(others.map((other) => unjoined(has(eb, other)))));
   return inGroup(found, 'lines', group).execute();
 }
 
