@@ -36,7 +36,7 @@ test('an item is added, corrected and deactivated, on screens that pass axe', as
   await check('masters-items');
 });
 
-test('a location beyond the first page is reached by scrolling, and by searching', async ({
+test('a long list pages as it scrolls, keeps its place across an edit, and can be searched', async ({
   site,
   handheld,
 }) => {
@@ -45,6 +45,9 @@ test('a location beyond the first page is reached by scrolling, and by searching
   await handheld.signIn(site.admin);
   await handheld.tap(/^Locations/);
   await handheld.scrollTo(handheld.text('A-69-1'));
+  await handheld.text('A-69-1').click();
+  await save(handheld, { Zone: 'Cold store' });
+  await expect(handheld.text('Cold store')).toBeInViewport();
 
   await handheld.field('Search locations').fill('a68');
   await expect(handheld.button(/^A-/)).toHaveText([/^A-68-1/]);

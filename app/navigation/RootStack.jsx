@@ -6,11 +6,10 @@ import { NAVIGATOR_THEMES } from '../constants/themes';
 import { WorkspaceContext, useLiveWorkspace, useProfile } from '../hooks/useWorkspace';
 import SignInScreen from '../screens/SignInScreen';
 import WorkspaceTabs from './WorkspaceTabs';
-import { screenLayout } from './screenLayout';
+import { STACK_OPTIONS, screenLayout } from './screenLayout';
 import { LINKING, stackedFor } from './routes';
 
 const Stack = createNativeStackNavigator();
-const NO_HEADER = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => 'Warehouse Picking' };
 
 /** Who is signed in, and nothing else, decides which screens exist. */
@@ -27,7 +26,7 @@ export default function RootStack() {
 
   return (
     <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {workspace ? (
           <Stack.Group screenLayout={withWorkspace}>
             <Stack.Screen name="Tabs" component={WorkspaceTabs} />

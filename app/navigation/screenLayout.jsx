@@ -1,4 +1,6 @@
 import { Suspense } from 'react';
 
-/** The web build fetches some screens only when they are first opened. */
+export const STACK_OPTIONS = { headerShown: false };
+
+/** Some screens load only when they are first opened. */
 export const screenLayout = ({ children }) => <Suspense>{children}</Suspense>;
