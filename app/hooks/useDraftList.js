@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { selectWork } from '../redux/workSlice';
-import { useDraftSummaries } from './useDraftSummaries';
 import { useWorkRefresh } from './useWorkRefresh';
 import { useWorkspace } from './useWorkspace';
 
@@ -11,7 +10,6 @@ export function useDraftList() {
   const { drafts } = useWorkspace();
   return {
     ...useWorkRefresh(),
-    summaries: useDraftSummaries(),
     unreadable: useSelector((state) => selectWork(state).unreadableIds.length),
     open: useCallback((id) => navigation.navigate('Fill', { id }), [navigation]),
     discard: drafts.discard,

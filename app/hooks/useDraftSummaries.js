@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectActiveTemplates, selectDrafts, selectVersions, versionKey } from '../redux/workSlice';
 import { summariseDraft } from '../utils/checklistWording';
 import { useVisibleSelector } from './useWorkspace';
@@ -16,5 +17,8 @@ const selectSummaries = createSelector(
     }),
 );
 
+const lookAlike = (left, right) =>
+  left.length === right.length && left.every((summary, index) => shallowEqual(summary, right[index]));
+
 /** The user's drafts on this device, sent or not, the latest edited first. */
-export const useDraftSummaries = () => useVisibleSelector(selectSummaries);
+export const useDraftSummaries = () => useVisibleSelector(selectSummaries, lookAlike);

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useDraftList } from '../../hooks/useDraftList';
+import { useDraftSummaries } from '../../hooks/useDraftSummaries';
 import { counted } from '../../utils/wording';
 import CardList, { Spaced } from '../common/CardList';
 import LoadingCards from '../common/LoadingCards';
@@ -11,6 +12,11 @@ import DiscardDialog from './DiscardDialog';
 import DraftCard from './DraftCard';
 
 const NO_DRAFTS = { icon: 'clipboard-outline', title: 'No drafts', advice: 'Start one with New checklist.' };
+
+/** Apart from the tab, so that a sync reply does not redraw its frame. */
+function DraftCards(list) {
+  return <CardList data={useDraftSummaries()} {...list} />;
+}
 
 export default function DraftsTab() {
   const { open, ...list } = useDraftList();
@@ -43,9 +49,8 @@ export default function DraftsTab() {
 
   return (
     <ChecklistsFrame tab="drafts" read={list}>
-      <CardList
+      <DraftCards
         read={list}
-        data={list.summaries}
         renderItem={renderDraft}
         above={notices}
         ListEmptyComponent={list.loading ? <LoadingCards /> : <NothingHere {...NO_DRAFTS} />}
