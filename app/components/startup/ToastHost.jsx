@@ -4,7 +4,8 @@ import Toast from 'react-native-toast-message';
 import { GAP } from '../../constants/tokens';
 import StatusPill from '../common/StatusPill';
 
-const CLEAR_OF_DOCK = 96;
+// On a tab, the dock stands on the tab bar.
+const CLEAR_OF_DOCK = 144;
 
 const CONFIG = {
   status: ({ text1, props, isVisible }) => (
