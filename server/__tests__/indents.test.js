@@ -168,3 +168,11 @@ test('lists put open work by priority and age, the rest latest first, and show a
   const { lines, searchTokens, ...header } = picked[1];
   expect((await picker.get('/indents?status=picked&limit=1')).items).toEqual([header]);
 });
+
+test('a list gives back awkward text as it was typed', async () => {
+  const own = await open();
+  const destination = '"],\\ <b>\u0001\n\u{1f4e6} \'; --';
+  const supervisor = await own.user('supervisor');
+  await own.readyIndent(supervisor, { number: '{"a":1}', destination });
+  expect((await supervisor.get('/indents')).items).toMatchObject([{ number: '{"a":1}', destination }]);
+});

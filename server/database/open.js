@@ -17,9 +17,10 @@ async function ensureEpoch(db) {
 }
 
 /**
- * Connects and migrates. `read` and `write` call an action with `{db, epoch, user, now}` and the further
- * arguments. A write is one transaction, durable by the time it settles. It may be run more than once, and
- * holds up other writes, so it waits for nothing but its queries.
+ * Connects and migrates. `read` and `write` call an action with `{db, epoch, jsonObject, user, now}` and the
+ * further arguments; `jsonObject` is the engine's name for that SQL function. A write is one transaction,
+ * durable by the time it settles. It may be run more than once, and holds up other writes, so it waits for
+ * nothing but its queries.
  */
 export async function openDatabase(storage) {
   let engine;
@@ -27,7 +28,8 @@ export async function openDatabase(storage) {
     engine = await connect(storage);
     await migrate(engine);
     const epoch = await engine.write(ensureEpoch);
-    const contextOf = (db, user) => ({ db, epoch, user, now: new Date().toISOString() });
+    const { jsonObject } = engine;
+    const contextOf = (db, user) => ({ db, epoch, jsonObject, user, now: new Date().toISOString() });
     return {
       db: engine.db,
       read: (user, action, ...args) => action(contextOf(engine.db, user), ...args),

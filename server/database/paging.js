@@ -4,6 +4,8 @@ import { Refusal } from '../../rules/refusals.js';
 
 const CURSOR = /^([\w-]{1,64}):([^\0]+)$/;
 
+export const cursorAfter = (id, key) => Buffer.from(`${id}:${key}`).toString('base64url');
+
 export function readCursor(cursor) {
   if (cursor === undefined) return {};
   const [, afterId, afterKey] = CURSOR.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
@@ -27,6 +29,6 @@ export function pageOf(rows, { limit, keyOf, toRecord = (row) => row }) {
   const last = rows.length > limit ? rows[limit - 1] : null;
   return {
     items: rows.slice(0, limit).map(toRecord),
-    next: last && Buffer.from(`${last.id}:${keyOf(last)}`).toString('base64url'),
+    next: last && cursorAfter(last.id, keyOf(last)),
   };
 }

@@ -36,5 +36,6 @@ export function connect({ databaseUrl }) {
     migrating: (work) => work(db),
     // Paging and prefix search need text ordered by its bytes, whatever the database's locale.
     textType: sql`text collate "C"`,
+    jsonObject: 'json_build_object',
   };
 }

@@ -58,5 +58,5 @@ export function connect({ databaseFile }) {
   const db = new Kysely({ dialect: new SqliteDialect({ database: keepingStatements(sqlite) }) });
   const write = groupCommit(sqlite, db);
   // Kysely's migrator opens no transaction on SQLite, so it is given one.
-  return { db, write, migrating: write, textType: sql`text` };
+  return { db, write, migrating: write, textType: sql`text`, jsonObject: 'json_object' };
 }

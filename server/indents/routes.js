@@ -22,7 +22,10 @@ export async function indentRoutes(app) {
       querystring: pageQuery({ status: indentStatus }),
       response: { 200: page(INDENT_HEADER) },
     }),
-    (request) => request.read(listIndents, request.query),
+    (request, reply) => {
+      reply.type('application/json');
+      return request.read(listIndents, request.query);
+    },
   );
 
   app.post(
