@@ -66,6 +66,14 @@ test('killed 20 times under write load, the server loses no acknowledged write',
   }
 }, 180_000);
 
+test('a command that opens the database beside the server costs it no later write', async () => {
+  const { site, saveUntilInterrupted, expectNothingLost } = await siteWithDrafts(3);
+  site.run('seed-admin', 'second');
+  await saveUntilInterrupted(20, () => site.stop('SIGKILL'));
+  await site.start();
+  await expectNothingLost();
+});
+
 test('on SIGTERM under write load it fails no request that it took, and exits cleanly', async () => {
   const { site, saveUntilInterrupted, expectRecovery } = await siteWithDrafts(12);
   const failures = await saveUntilInterrupted(50, () => site.stop());

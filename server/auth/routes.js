@@ -4,17 +4,10 @@ import { ANYONE, bearerToken, route } from '../http/access.js';
 import { code, noContent, nullable, object, string, textUpTo, time } from '../http/shapes.js';
 import { users } from '../users/actions.js';
 import { USER } from '../users/routes.js';
+import { admit } from './actions.js';
 import { limitFailedAttempts } from './attempts.js';
 import { isPasswordOf } from './passwords.js';
-import { endSession, openSession } from './sessions.js';
-
-/** Reads the account again, since it may have changed while its password was being checked. */
-async function admit(context, checked, hours) {
-  const profile = await users.find(context, checked.id);
-  if (profile.passwordHash !== checked.passwordHash) return null;
-  if (!profile.active) return { token: null, expiresAt: null, profile };
-  return { ...(await openSession(context, profile.id, hours)), profile };
-}
+import { endSession } from './sessions.js';
 
 export async function authRoutes(app, { sessionHours }) {
   const limited = await limitFailedAttempts(app);

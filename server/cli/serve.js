@@ -2,6 +2,7 @@ import { isIPv6 } from 'node:net';
 import { buildApp } from '../app.js';
 import { openDatabase } from '../database/open.js';
 import { SetupError } from '../setupError.js';
+import { writeAside } from '../writer/writeAside.js';
 
 const GRACE_MS = 5000;
 
@@ -26,7 +27,8 @@ function stop(app) {
 
 /** Serves until SIGTERM or SIGINT, and gives the address. */
 export async function serve(settings) {
-  const database = await openDatabase(settings);
+  const opened = await openDatabase(settings);
+  const database = settings.databaseUrl ? opened : writeAside(opened, settings);
   const app = await buildApp(database, settings);
   app.addHook('onClose', database.close);
 

@@ -1,12 +1,18 @@
-import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
+import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql } from 'kysely';
 import { boundedCache } from '../boundedCache.js';
 import { groupCommit } from './groupCommit.js';
 
-// The system caches the file too, so a page cache above 4 MB costs memory and saves next to no time.
-const PRAGMAS = ['synchronous = FULL', 'foreign_keys = ON', 'cache_size = -4000'];
+const PRAGMAS = [
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // The system caches the file too, so a page cache above 4 MB costs memory and saves next to no time.
+  'cache_size = -4000',
+  // The same index pages are logged again and again, and a checkpoint copies each only once.
+  'wal_autocheckpoint = 4000',
+];
 const KEPT_STATEMENTS = 300;
 
 /** The driver takes twice as long to make an object of a row as to make an array, so objects are made here. */
@@ -47,10 +53,11 @@ function startWriteAheadLog(sqlite) {
 }
 
 export function connect({ databaseFile }) {
-  // SQLite gives its journal files the mode of the database, so this covers them too.
   mkdirSync(dirname(databaseFile), { recursive: true, mode: 0o700 });
-  closeSync(openSync(databaseFile, 'a', 0o600));
-  chmodSync(databaseFile, 0o600); // A restored copy may have come with any mode.
+  // Only if it is new: closing the file would drop the lock that another thread's connection has on it.
+  if (!existsSync(databaseFile)) closeSync(openSync(databaseFile, 'a', 0o600));
+  // A restored copy may have come with any mode. SQLite gives its journal files the same one.
+  chmodSync(databaseFile, 0o600);
 
   const sqlite = new Sqlite(databaseFile);
   startWriteAheadLog(sqlite);
