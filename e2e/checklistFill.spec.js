@@ -70,6 +70,20 @@ test('double taps make one draft and one submission', async ({ handheld, picker,
   expect(submits).toHaveLength(1);
 });
 
+test('a correction made so quickly that it counts as a double tap is still an answer', async ({
+  handheld,
+  picker,
+  template,
+}) => {
+  await handheld.signIn(picker);
+  await handheld.startChecklist(template);
+  await handheld.option('Do the brakes hold?', 'Yes').click();
+  await handheld.option('Do the brakes hold?', 'No').hover();
+  await handheld.page.mouse.down({ clickCount: 2 });
+  await handheld.page.mouse.up({ clickCount: 2 });
+  await expect(handheld.option('Do the brakes hold?', 'No')).toBeChecked();
+});
+
 test('the last of 24 questions and Review can be reached in the room that a keyboard leaves', async ({
   site,
   handheld,

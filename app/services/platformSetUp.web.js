@@ -1,9 +1,14 @@
+const layerOf = (element) => element.closest('[role=dialog]');
+
+const gaveWayTo = (first, second) =>
+  !first.isConnected || getComputedStyle(first).visibility === 'hidden' || layerOf(first) !== layerOf(second);
+
 /** A browser swaps screens at once, so a double tap's second half would land on whatever the first one opened. */
 function guardDoubleTaps() {
-  let first;
+  let first = document.body;
   function guard(click) {
-    const control = click.target.closest('[role]');
-    if (click.detail > 1 && control !== first) click.stopPropagation();
+    const control = click.target.closest('[role]') ?? document.body;
+    if (click.detail > 1 && gaveWayTo(first, control)) click.stopPropagation();
     else first = control;
   }
   document.addEventListener('click', guard, { capture: true });
