@@ -48,6 +48,21 @@ describe('a line', () => {
     expect((await site.picker.get(`/indents/${indent.id}`)).lines).toEqual([line, indent.lines[1]]);
   });
 
+  test('counts once however often it is saved, and not at all once it is undone', async () => {
+    const { lines } = await started();
+    const counts = [];
+    for (const [index, pickedQty] of [
+      [0, 5],
+      [0, 5],
+      [1, 5],
+      [0, 2],
+      [0, null],
+    ]) {
+      counts.push((await pick(site.picker, lines[index], { pickedQty })).resolvedCount);
+    }
+    expect(counts).toEqual([1, 1, 2, 1, 1]);
+  });
+
   test.each([
     [6, 422],
     [-1, 422],

@@ -34,6 +34,16 @@ test('of 50 simultaneous Starts one wins', async () => {
   expect(await site.supervisor.get(`/indents/${id}`)).toEqual(winnerOf(replies));
 });
 
+test('lines picked at the same moment are each counted', async () => {
+  const { id, lines } = await site.readyIndent(site.supervisor, { locations: Array(12).fill('A-1') });
+  await site.picker.post(`/indents/${id}/start`);
+  const replies = await times(12, (index) =>
+    via(index, site.picker).put(`/indents/${id}/lines/${lines[index].id}`, { pickedQty: 5 }),
+  );
+  const counts = replies.map(({ resolvedCount }) => resolvedCount).sort((left, right) => left - right);
+  expect(counts).toEqual(lines.map((_, index) => index + 1));
+});
+
 test('simultaneous creates of one run make one', async () => {
   const run = { id: randomUUID(), templateId: site.checklist.id, templateVersion: 1 };
   expect(tally(await times(20, (index) => via(index, site.picker).send('POST', '/runs', run)))).toEqual({

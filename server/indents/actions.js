@@ -16,9 +16,12 @@ import { findTemplate } from '../templates/queries.js';
 import { users } from '../users/actions.js';
 import {
   findByNumber,
+  findHeader,
   findIndent,
+  findLine,
   insertHeader,
   replaceContents,
+  setResolvedCount,
   updateHeader,
   updateLine,
 } from './queries.js';
@@ -83,11 +86,14 @@ export async function assignIndent(context, id, assigneeId) {
   return moveIndent(context, assignMove, id, assignee);
 }
 
+/** The indent keeps its count of resolved lines, so that a line costs the same however many others there are. */
 export async function pickLine(context, { id, lineId }, pick) {
-  const indent = await findIndent(context, id);
-  const line = indent?.lines.find((candidate) => candidate.id === lineId);
-  const change = pickMove({ ...context, indent, line }, pick);
+  const indent = await findHeader(context, id);
+  const before = await findLine(context, id, lineId);
+  const change = pickMove({ ...context, indent, line: before }, pick);
+  const line = { ...before, ...change };
+  const resolvedCount = indent.resolvedCount - countResolved([before]) + countResolved([line]);
   await updateLine(context.db, lineId, change);
-  Object.assign(line, change);
-  return { line, resolvedCount: countResolved(indent.lines) };
+  await setResolvedCount(context.db, id, resolvedCount);
+  return { line, resolvedCount };
 }

@@ -25,7 +25,10 @@ export const withHeader = (query) =>
     .select('indents.listKey');
 
 const selectHeaders = prepared((db, { id, key }) =>
-  whereEqual(withHeader(db.selectFrom('indents')), { 'indents.id': id, 'indents.codeKey': key }),
+  whereEqual(withHeader(db.selectFrom('indents')).select('resolvedCount'), {
+    'indents.id': id,
+    'indents.codeKey': key,
+  }),
 );
 
 export const findHeader = async ({ db }, id) => (await selectHeaders(db, { id }))[0];
@@ -37,6 +40,11 @@ export const toLine = (row) => ({ ...row, short: row.short === 1 });
 const selectLines = prepared((db, { id }) =>
   db.selectFrom('lines').selectAll().where('indentId', '=', id).orderBy('position'),
 );
+
+const selectLine = prepared((db, values) => whereEqual(db.selectFrom('lines').selectAll(), values));
+
+export const findLine = async ({ db }, indentId, id) =>
+  (await selectLine(db, { id, indentId })).map(toLine)[0];
 
 /** The indent with its lines, in walking order. */
 export async function findIndent(context, id) {
@@ -109,3 +117,5 @@ const updateLineRow = updateById('lines');
 
 export const updateLine = (db, id, change) =>
   updateLineRow(db, { id, ...change, short: Number(change.short) });
+
+export const setResolvedCount = (db, id, resolvedCount) => updateHeaderRow(db, { id, resolvedCount });

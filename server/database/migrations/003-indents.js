@@ -24,6 +24,7 @@ export async function up({ schema }, text) {
     .addColumn('assigneeId', text, mayReferTo('users.id'))
     .addColumn('checklistTemplateId', text)
     .addColumn('lineCount', 'integer', required)
+    .addColumn('resolvedCount', 'integer', (column) => required(column).defaultTo(0))
     .addColumn('createdBy', text, refersTo('users.id'))
     .addColumn('createdAt', text, required)
     .addColumn('releasedAt', text)
