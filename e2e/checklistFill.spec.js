@@ -84,6 +84,16 @@ test('a correction made so quickly that it counts as a double tap is still an an
   await expect(handheld.option('Do the brakes hold?', 'No')).toBeChecked();
 });
 
+test('typing carries on after the ± key', async ({ site, handheld, picker }) => {
+  const template = await site.template({ questions: [{ id: 'cold', text: 'Freezer', type: 'number' }] });
+  await handheld.signIn(picker);
+  const id = await handheld.startChecklist(template);
+  await handheld.button(/^Plus or minus/).tap();
+  await handheld.page.keyboard.type('18,5');
+  await handheld.sees('Synced');
+  expect((await picker.get(`/runs/${id}`)).answers).toEqual({ cold: -18.5 });
+});
+
 test('the last of 24 questions and Review can be reached in the room that a keyboard leaves', async ({
   site,
   handheld,
