@@ -2,12 +2,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { CORNER, GAP, TARGET } from '../../constants/tokens';
 import { stylesFor, usePalette } from '../../hooks/usePalette';
-import Across from './Across';
+import Across, { FILL } from './Across';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 import Words from './Words';
 
-const Option = memo(function Option({ option: { value, label, detail }, chosen, onChoose }) {
+const LONGEST_SIDE_BY_SIDE = 24;
+
+const Option = memo(function Option({ option: { value, label, detail }, chosen, stacked, onChoose }) {
   const styles = useStyles();
   const { onAccent } = usePalette();
   return (
@@ -15,7 +17,7 @@ const Option = memo(function Option({ option: { value, label, detail }, chosen, 
       role="radio"
       aria-checked={chosen}
       aria-label={detail ? `${label}, ${detail}` : label}
-      style={[styles.option, chosen && styles.chosen]}
+      style={[styles.option, !stacked && FILL, chosen && styles.chosen]}
       onPress={() => !chosen && onChoose(value)}
     >
       <Across style={styles.words}>
@@ -32,19 +34,26 @@ const Option = memo(function Option({ option: { value, label, detail }, chosen, 
 /** A few large buttons, of which at most one is chosen. Each option is `{value, label, detail?}`. */
 export default function OptionButtons({ label, options, value, onChange }) {
   const styles = useStyles();
+  const stacked = options.some((option) => option.label.length > LONGEST_SIDE_BY_SIDE);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, !stacked && styles.sideBySide]}>
       {options.map((option, position) => (
-        <Option key={position} option={option} chosen={option.value === value} onChoose={onChange} />
+        <Option
+          key={position}
+          option={option}
+          chosen={option.value === value}
+          stacked={stacked}
+          onChoose={onChange}
+        />
       ))}
     </View>
   );
 }
 
 const useStyles = stylesFor((palette) => ({
-  group: { flexDirection: 'row', gap: GAP.tight },
+  group: { gap: GAP.tight },
+  sideBySide: { flexDirection: 'row' },
   option: {
-    flex: 1,
     minHeight: TARGET.main,
     padding: GAP.tight,
     alignItems: 'center',
