@@ -7,8 +7,8 @@ import PasswordField from '../components/common/PasswordField';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScrollBody from '../components/common/ScrollBody';
 import TextField from '../components/common/TextField';
-import TitleBar from '../components/common/TitleBar';
 import Words from '../components/common/Words';
+import Nameplate from '../components/startup/Nameplate';
 import { SERVER_IS_FIXED } from '../constants/server';
 import { GAP } from '../constants/tokens';
 import { useSignIn } from '../hooks/useSignIn';
@@ -20,9 +20,6 @@ export default function SignInScreen() {
   const password = useRef(null);
   return (
     <ScreenFrame
-      header={
-        <TitleBar tab title="Warehouse Picking" subtitle="Sign in with the account that you were given" />
-      }
       dock={
         <>
           {notice && <Notice tone="caution" title={notice} text="Your drafts are waiting on this device." />}
@@ -32,6 +29,7 @@ export default function SignInScreen() {
       }
     >
       <ScrollBody>
+        <Nameplate />
         <Panel style={styles.fields}>
           <TextField
             label="Username"
