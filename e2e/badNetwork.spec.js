@@ -23,12 +23,12 @@ for (const trouble of PORTAL_TROUBLES) {
   }) => {
     await site.submitted(picker, template);
     await handheld.signIn(picker);
+    await handheld.installed();
     await handheld.open('checklists?show=submitted');
     await handheld.sees('0 answered No');
     await handheld.tab('Drafts').click();
     const id = await handheld.startChecklist(template);
     await handheld.sees('Synced');
-    await handheld.installed();
 
     wifi.trouble = trouble;
     await handheld.field('Battery charge').fill('64');

@@ -26,7 +26,10 @@ export function handheldOn(page, url) {
     goOffline: () => page.context().setOffline(true),
     goOnline: () => page.context().setOffline(false),
 
-    /** Resolves once the app could be reopened with no network. */
+    /**
+     * Resolves once the app could be reopened with no network. Wait for it before loading a second page: one
+     * that is still loading when the service worker starts never comes under it.
+     */
     installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
 
     async enterCredentials(username, password = PASSWORD) {
