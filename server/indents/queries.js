@@ -61,7 +61,7 @@ const selectPage = prepared((db, { status, assigneeId, ...cursor }, { limit, jso
 });
 
 /**
- * Gives the page as JSON text, which the database writes in a third of the time that its fields take to read.
+ * Gives the page as JSON text, which the database writes in half the time that JavaScript would take.
  * List keys begin with the group's place, so the groups simply follow one another.
  */
 export async function listIndents({ db, user, jsonObject }, { status, limit, cursor }) {
